@@ -22,10 +22,11 @@ module.exports = {
         { path: [ENTRIES, folders(...LAYERS.slice(0, depth), ...BESIDE_THE_APP)] },
       ),
     ),
+    forbid('lib-and-core-know-no-ui', { path: folders('lib', 'core') }, { path: folders(UI) }),
     forbid(
-      'ui-is-for-components',
-      { path: folders('hooks', 'lib', 'core') },
-      { path: folders(UI) },
+      'hooks-know-only-toasts',
+      { path: folders('hooks') },
+      { path: folders(UI), pathNot: `^${UI}/toasts\.ts$` },
     ),
     forbid(
       'ui-knows-only-the-tokens',
@@ -44,7 +45,7 @@ module.exports = {
     ),
     forbid(
       'only-lib-firebase-imports-firebase',
-      { pathNot: folders('lib/firebase', 'dev', 'test') },
+      { pathNot: folders('lib/firebase', 'types', 'dev', 'test') },
       { path: packages('@?firebase') },
     ),
     forbid(
