@@ -28,7 +28,7 @@ const unlockAnswer = z.discriminatedUnion('state', [
     solution: earnedSolutionSchema,
     attempt: attemptSchema,
   }),
-  z.object({ state: z.literal('locked'), secondsToGo: z.int().min(1) }),
+  z.object({ state: z.literal('locked'), secondsToGo: z.int().min(1), unlockSeconds: z.int() }),
   /** No solution, or only a draft. */
   z.object({ state: z.literal('unavailable') }),
 ]);

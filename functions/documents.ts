@@ -1,0 +1,20 @@
+import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import type { Failure } from '@/core/failure';
+
+/** Null for a missing document. */
+export function parseDocument<T>(schema: z.ZodType<T>, snapshot: DocumentSnapshot): T | null {
+  return snapshot.exists ? schema.parse({ id: snapshot.id, ...snapshot.data() }) : null;
+}
+
+export function hasCode(error: unknown, code: string | number): boolean {
+  return Object(error).code === code;
+}
+
+/** For the `catch` of a write that updates a document without having locked it. */
+export function ifDocumentGone(failure: Failure) {
+  return (error: unknown): never => {
+    throw hasCode(error, GrpcStatus.NOT_FOUND) ? failure : error;
+  };
+}
