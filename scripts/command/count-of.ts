@@ -1,0 +1,4 @@
+/** `1 lesson`, `3 lessons` */
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
