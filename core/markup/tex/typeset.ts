@@ -1,0 +1,72 @@
+import katex from 'katex';
+import { LIMITS } from '@/core/limits';
+import { NotationError } from '@/core/markup/notation-error';
+import { explainFailure, unknownCommand } from './explain';
+import { Macros } from './macros';
+import { plainForms } from './pasted';
+import { translateTex } from './translate';
+import { parseTex } from './tree';
+
+/** KaTeX commands that link, load, log, or define macros out of reach of our own limits. */
+const REFUSED =
+  /\\(href|url|includegraphics|html[A-Z][a-z]+|[gex]?def|(future)?let|(new|renew|provide)command|expandafter|(err)?message|show)(?![a-zA-Z])/;
+
+const DISPLAY_ONLY = /\\tag\b|\\begin\{(align|alignat|gather|equation|CD)\*?\}/;
+
+/** KaTeX caps widths and heights, but not a shift or a negative space. */
+const MAX_SIZE_EM = 20;
+const OUTSIZED =
+  /style="[^"]*(:-?([3-9]\d\d|\d{4,}|[\d.]+e\+\d+)|margin-\w+:-([2-9]\d|\d{3}))(\.\d+)?em/;
+
+/** All that one text may hand to KaTeX, once its macros and columns are written out. */
+const MAX_TEX_LENGTH = 4 * LIMITS.markupLength;
+
+/** Typesets the formulas of one text, which share their macros with no other. */
+export class Typesetter {
+  readonly macros = new Macros();
+  private readonly done = new Map<string, string>();
+  private texLength = 0;
+
+  /** Takes in a `\newcommand`. Throws a NotationError. */
+  define(tex: string): void {
+    this.macros.expand(parseTex(plainForms(tex)));
+  }
+
+  /** Returns a formula's HTML. Throws a NotationError. */
+  typeset(tex: string, display = false): string {
+    const key = `${this.macros.generation} ${display} ${tex}`;
+    const html = this.done.get(key) ?? this.draw(tex, display);
+    this.done.set(key, html);
+    return html;
+  }
+
+  private draw(typed: string, display: boolean): string {
+    const tex = translateTex(this.macros.expand(parseTex(plainForms(typed))));
+    const refused = REFUSED.exec(tex)?.[0];
+    if (refused) throw unknownCommand(refused);
+    if (this.texLength + tex.length > MAX_TEX_LENGTH) {
+      throw new NotationError('Les formules de ce texte sont trop longues : raccourcis-les.');
+    }
+    this.texLength += tex.length;
+
+    const html = runKatex(tex, display || DISPLAY_ONLY.test(tex));
+    if (OUTSIZED.test(html)) {
+      throw new NotationError('La formule est trop grande pour un écran : réduis ses dimensions.');
+    }
+    return html;
+  }
+}
+
+function runKatex(tex: string, displayMode: boolean): string {
+  try {
+    return katex.renderToString(tex, {
+      displayMode,
+      strict: 'ignore',
+      maxSize: MAX_SIZE_EM,
+      // KaTeX's own spaces and arrows are macros, so a long formula needs more than the default.
+      maxExpand: 1_000 + 5 * tex.length,
+    });
+  } catch (failure) {
+    throw explainFailure(failure instanceof katex.ParseError ? failure.rawMessage : '', tex);
+  }
+}

@@ -1,0 +1,23 @@
+import type { MarkdownIt, StateInline } from 'markdown-it';
+import { matchAt } from '@/core/markup/scan/piece';
+
+const ENDS_FACTOR = /[\p{L}\p{N})\]%!\uFDD1]/u;
+const STARTS_FACTOR = /[-−]?[\p{L}\p{N}([√\uFDD0]/uy;
+
+/** Keeps the stars of 2*3*4 and the blanks written ____, which Markdown would eat. */
+function literalMarks(state: StateInline, silent: boolean): boolean {
+  const { src, pos } = state;
+  const run = matchAt(/\*+|_{2,}/y, src, pos)?.[0];
+  if (!run) return false;
+  const isProduct =
+    ENDS_FACTOR.test(src[pos - 1] ?? '') && matchAt(STARTS_FACTOR, src, pos + run.length);
+  const closesBold = run === '**' && state.delimiters[state.delimiters.length - 1]?.open;
+  if (run.startsWith('*') && (!isProduct || closesBold)) return false;
+  if (!silent) state.pending += run;
+  state.pos += run.length;
+  return true;
+}
+
+export function carefulEmphasis(markdown: MarkdownIt): void {
+  markdown.inline.ruler.before('emphasis', 'literal_marks', literalMarks);
+}

@@ -1,0 +1,39 @@
+export type Label = {
+  /** As typed, without any stars around it. */
+  text: string;
+  /** Missing for a sub-question alone, such as a). */
+  number?: number;
+  /** What follows the number, which tells one list from another. */
+  style: string;
+  /** Whether it names a part of its question, as 2) b) and 2.2. do. */
+  hasPart: boolean;
+};
+
+const SENTENCE = String.raw`(?=\s+(?:\p{Lu}\p{Ll}|\p{Lu}[’']|À|[a-h]\)))`;
+const GAP = String.raw`(?=[\s*]|$)`;
+const LETTER = String.raw`(?:\(?(?:[a-z]|[ivx]{2,4})\)${GAP}|[a-h]\)|[a-h]\.${GAP}|[a-h][-/]${SENTENCE})`;
+const SUB_NUMBER = String.raw`(?:[.-]\d{1,2}){1,2}(?:\)|[.-]${GAP}|${SENTENCE})`;
+const STYLE = String.raw` ?[°º]? ?\)|[°º]?\.(?:${GAP}|(?=[a-h][.)]|\p{Lu}\p{Ll}))|[°º]/|(?:[°º/]| ?[-–])${SENTENCE}`;
+
+const NUMBERED = new RegExp(
+  String.raw`^(\d{1,2})(?:(${SUB_NUMBER}|[a-h]\))|(${STYLE})(\s*${LETTER})?)`,
+  'u',
+);
+const SPELT_OUT = /^Question\s(\d{1,2})\b()(\s?[.:)]|(?=\*|$))/;
+const LETTERED = new RegExp(`^(?!\\([d-z]\\))${LETTER}`, 'u');
+
+/** Reads the 1), 1., 1°), 1.2., a) or 2) a) that starts a line, in bold or not. */
+export function readLabel(line: string): Label | undefined {
+  const bare = line.replace(/^\*\*/, '');
+  const [text, number, subNumber, style = '.', letter] =
+    NUMBERED.exec(bare) ?? SPELT_OUT.exec(bare) ?? [];
+  if (text) return { text, number: Number(number), style, hasPart: Boolean(subNumber || letter) };
+  const lettered = LETTERED.exec(bare)?.[0];
+  return lettered ? { text: lettered, style: '', hasPart: true } : undefined;
+}
+
+/** « Partie B », « Deuxième partie » or « II. », under which the numbering may start again. */
+export const isPartTitle = (line: string) =>
+  /^[*_]{0,2}((Partie|PARTIE)\s+([A-H]|[IV]+|\d)(?![\p{L}’'])|\p{L}+(ère|ème) partie\s*([-–—:.*]|$)|(I{1,3}|IV|V)\s?[-–.)/]\s)/u.test(
+    line,
+  );
