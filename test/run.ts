@@ -1,3 +1,4 @@
+import { buildMarkupPage } from '@/scripts/build/markup-page';
 import { runMain } from '@/scripts/runner/main';
 import { Problem } from '@/scripts/runner/problem';
 
@@ -69,6 +70,7 @@ runMain(async () => {
 
   const { stages, args } = parseRequest(words);
   console.log(`Running: ${stages.join(', ')}`);
+  await buildMarkupPage();
 
   const totals: Totals = { passed: 0, failed: 0 };
   for (const [name, { passed, failed }] of await runStages(stages, args)) {
