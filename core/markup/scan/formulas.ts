@@ -7,11 +7,14 @@ const CLOSERS: Record<string, string> = { $: '$', $$: '$$', '\\(': '\\)', '\\[':
 /** A formula of up to this many signs reads better whole than broken over two lines. */
 const UNBROKEN_SIGNS = 12;
 
-type Formula = { tex: string; display: boolean; end: number };
+const PUNCTUATION = /\)?(([.,]|[ \u00A0\u202F]?[;:?!])(?=\s|$))?/y;
 
-/** The punctuation that follows joins the formula, so that it never starts a line alone. */
-export function foundFormula(source: string, { tex, display, end }: Formula, tools: Tools): Found {
-  const punctuation = matchAt(/([.,]|[ \u00A0\u202F]?[;:?!])(?=\s|$)/y, source, end)?.[0] ?? '';
+type Formula = { tex: string; display: boolean; end: number; bracket?: string };
+
+/** Punctuation and brackets join the formula, so that they never stand alone beside its box. */
+export function foundFormula(source: string, formula: Formula, tools: Tools): Found {
+  const { tex, display, end, bracket = '' } = formula;
+  const punctuation = matchAt(PUNCTUATION, source, end)?.[0] ?? '';
   return {
     end: end + punctuation.length,
     draw: () => {
@@ -21,7 +24,7 @@ export function foundFormula(source: string, { tex, display, end }: Formula, too
         tex.replace(/\\[a-zA-Z]+/g, 'x').replace(/[\s{}^_]/g, '').length > UNBROKEN_SIGNS;
       const kind = displayed ? ' displayed' : isLong ? ' breakable' : '';
       return {
-        html: `<span class="formula${kind}">${math}${punctuation.replace(' ', '\u00A0')}</span>`,
+        html: `<span class="formula${kind}">${bracket}${math}${punctuation.replace(' ', '\u00A0')}</span>`,
         flow: displayed ? 'line' : undefined,
         isFormula: true,
       };
@@ -30,9 +33,9 @@ export function foundFormula(source: string, { tex, display, end }: Formula, too
 }
 
 export const readFormula: Reader = (source, at, tools) => {
-  const opener = matchAt(/\$\$?|\\[()[\]]/y, source, at)?.[0];
-  if (!opener) return undefined;
-  const start = at + opener.length;
+  const [typed, bracket, opener] = matchAt(/(\()?(\$\$?|\\[()[\]])/y, source, at) ?? [];
+  if (!typed || !opener) return undefined;
+  const start = at + typed.length;
   const closer = CLOSERS[opener];
   if (!closer) {
     const message = `${opener} ferme une formule qui n’est pas ouverte : écris la formule entre deux $.`;
@@ -48,7 +51,7 @@ export const readFormula: Reader = (source, at, tools) => {
   const display = opener === '$$' || opener === '\\[';
   return foundFormula(
     source,
-    { tex: source.slice(start, end), display, end: end + closer.length },
+    { tex: source.slice(start, end), display, end: end + closer.length, bracket },
     tools,
   );
 };

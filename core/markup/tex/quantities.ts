@@ -1,8 +1,17 @@
 import { named, type Call, type Notation, type Notations } from './notation';
+import { DEGREE } from './scripts';
 import { splitAt, writeTex, type TexNode } from './tree';
 import { writeUnit } from './units';
 
 const NUMBER = /^([-+]?)(\d*)(?:[.,](\d+))?(?:[eEdD]\+?(-?\d+))?$/;
+
+const groupThousands = (digits: string) =>
+  [...digits]
+    .map((digit, at) => (at > 0 && (digits.length - at) % 3 === 0 ? `\\,${digit}` : digit))
+    .join('');
+
+const groupDecimals = (digits: string) =>
+  digits.length > 4 ? digits.replace(/\d{3}(?=\d)/g, '$&\\,') : digits;
 
 /** Writes 12345.6e3 as 12 345,6 × 10³. Anything else is left to read as a formula. */
 function writeNumber(nodes: TexNode[], { math }: Call): string {
@@ -11,11 +20,9 @@ function writeNumber(nodes: TexNode[], { math }: Call): string {
   if (!matched)
     return math(nodes.map((node) => (node === '.' ? ',' : node))).replace('+-', '\\pm ');
 
-  const digits =
-    [...whole]
-      .map((digit, at) => (at > 0 && (whole.length - at) % 3 === 0 ? `\\,${digit}` : digit))
-      .join('') +
-    (decimals ? `${whole ? '' : '0'}{,}${decimals.replace(/\d{3}(?=\d)/g, '$&\\,')}` : '');
+  const digits = decimals
+    ? `${groupThousands(whole || '0')}{,}${groupDecimals(decimals)}`
+    : groupThousands(whole);
   const power = exponent ? `${digits && '\\times'}10^{${exponent}}` : '';
   return `${sign}{${digits}${power}}`;
 }
@@ -24,7 +31,7 @@ const number = (call: Call) => writeNumber(call.cursor.argument(call.command), c
 const unit = (call: Call) => writeUnit(call.cursor.argument(call.command), call.math);
 
 /** A unit stands a thin space away from its number, except for the degree of an angle. */
-const spaced = (symbols: string) => (symbols === '\\mathrm{°}' ? symbols : `\\,${symbols}`);
+const spaced = (symbols: string) => (symbols === `\\mathrm{${DEGREE}}` ? symbols : `\\,${symbols}`);
 
 /** siunitx's options choose a style, and the style here is always the French one. */
 const styled =
@@ -62,7 +69,7 @@ export const QUANTITIES: Notations = {
     styled((call) =>
       splitAt(call.cursor.argument(call.command), ';')
         .map((part, rank) =>
-          part.length > 0 ? writeNumber(part, call) + ("'".repeat(rank) || '°') : '',
+          part.length > 0 ? writeNumber(part, call) + ("'".repeat(rank) || DEGREE) : '',
         )
         .join(''),
     ),

@@ -1,6 +1,8 @@
 import type { Notation, Notations } from './notation';
 import type { TexNode } from './tree';
 
+export const DEGREE = '{}^{\\circ}';
+
 const TAKES_ONE =
   /^\\(text[a-z]{0,2}|math[a-z]+|mbox|ensuremath|operatorname|boldsymbol|(over|under)(line|rightarrow)|(wide)?(hat|tilde)|bar|vec|d?dot|sqrt|ce|np|num)$/;
 const TAKES_TWO = /^\\[dt]?(frac|binom)$/;
@@ -15,7 +17,8 @@ const script: Notation = ({ command, cursor, math }) => {
     if (TAKES_ONE.test(head)) nodes.push(cursor.argument(head));
     if (TAKES_TWO.test(head)) nodes.push(cursor.argument(head), cursor.argument(head));
   }
-  return `${command}{${math(nodes)}}`;
+  const content = math(nodes);
+  return `${command}{${content === DEGREE ? '\\circ' : content}}`;
 };
 
-export const SCRIPTS: Notations = { '^': script, _: script };
+export const SCRIPTS: Notations = { '^': script, _: script, '°': () => DEGREE };

@@ -18,7 +18,12 @@ export function writeUnit(nodes: TexNode[], math: Translate): string {
     const exponent = inverse ? `-${power || '1'}`.replace('--', '') : power;
     return math(symbol) + (exponent && `^{${exponent}}`);
   });
-  return `\\mathrm{${factors.join('{\\cdot}').replace(/\{\\cdot\}(?=[/)])/g, '')}}`;
+  const product = factors
+    .join('{\\cdot}')
+    .replace(/\{\\cdot\}(?=[/)])/g, '')
+    // KaTeX's own mu is italic.
+    .replace(/\\mu\b ?|μ/g, '\\text{μ}');
+  return `\\mathrm{${product}}`;
 }
 
 function readFactors(cursor: TexCursor, math: Translate): Factor[] {

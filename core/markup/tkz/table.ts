@@ -13,6 +13,9 @@ const ROWS: Record<string, { kind: string; drawCells: typeof drawSigns }> = {
   '\\tkzTabVar': { kind: 'variations', drawCells: drawVariations },
 };
 
+/** The table chooses its own size, to fit the screen. */
+const FONT_SIZE = /\\(tiny|small|(script|footnote|normal)size|[lL]arge)\b/g;
+
 const INIT = '\\tkzTabInit';
 
 /** Draws a table of signs and variations. Throws a NotationError. */
@@ -69,7 +72,7 @@ function drawRow({ name, values, typed }: TableCommand, points: number, draw: Dr
 /** A cell holds words and formulas. With no dollars and no word, it is a formula all the same. */
 function drawValue(typed: string, { phrase, typesetter }: Tools): string {
   const group = readGroup(typed, 0);
-  const value = group?.end === typed.length ? group.content.trim() : typed;
+  const value = (group?.end === typed.length ? group.content : typed).replace(FONT_SIZE, '').trim();
   if (/^(\$\s*\$)?$/.test(value)) return '';
   const hasWords = value.includes('$') || /^\p{L}{3,}(\s|$)/u.test(value);
   return hasWords ? phrase(value) : `<span class="formula">${typesetter.typeset(value)}</span>`;

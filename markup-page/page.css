@@ -1,0 +1,9 @@
+@import 'katex/dist/katex.css';
+@import '@fontsource/figtree/latin-400.css';
+@import '@fontsource/figtree/latin-600.css';
+@import './styles/blocks.css';
+@import './styles/prose.css';
+@import './styles/formulas.css';
+@import './styles/scrolling.css';
+@import './styles/variation-tables.css';
+@import './styles/figures.css';
