@@ -9,10 +9,10 @@ import { runProgram } from '@/scripts/runner/programs';
 
 import { portsAround } from './addresses';
 import { startEmulators } from './emulators';
-import { ONE_MINUTE_EXERCISES, SAMPLE_ACCOUNTS } from './seed/accounts';
 import { startAppServer } from './stack/app-server';
 import { devAppPort } from './stack/places';
 import { requireFreePorts, requirePrerequisites } from './stack/prerequisites';
+import { welcome } from './stack/welcome';
 
 /** What the functions print (the SMS too), Auth's reset links, and errors in rules or functions. */
 const WORTH_SHOWING = /^> (?!.*"severity":"DEBUG")|To reset the password|ERROR|^⬢ {2}functions/;
@@ -34,22 +34,7 @@ async function startBackend(appPort: number, lan: boolean) {
     await emulators.save(data);
   });
   await runProgram('tsx', ['dev/seed/run.ts'], { env: emulators.env, onLine: console.log });
-  return emulators;
-}
-
-function welcome(host: string, lan: boolean) {
-  const width = Math.max(...SAMPLE_ACCOUNTS.map(({ email }) => email.length));
-  return [
-    `\nLeerna is running at http://${host}`,
-    ...(lan ? [`In Expo Go, open exp://${host}. Anyone on this network can reach the data.`] : []),
-    '\nCreate an account, or sign in with one of these e-mails and passwords:',
-    ...SAMPLE_ACCOUNTS.map(
-      ({ email, password, description }) => `  ${email.padEnd(width)}  ${password}  ${description}`,
-    ),
-    '\nThese exercises unlock after one minute:',
-    ...ONE_MINUTE_EXERCISES.map(({ grade, title }) => `  Grade ${grade}: ${title}`),
-    '\nSMS codes and password reset links show here. Ctrl-C saves the data and stops.\n',
-  ].join('\n');
+  return emulators.program;
 }
 
 runMain(async () => {
@@ -66,10 +51,10 @@ runMain(async () => {
     startBackend(appPort, lan),
     startAppServer(appPort, lan),
   ]);
-  console.log(welcome(app.host, lan));
+  console.log(welcome(appPort, lan));
 
   throw await Promise.race([
-    backend.program.succeeded.then(() => backend.program.problem('The emulators stopped.')),
-    app.program.succeeded.then(() => app.program.problem('Expo stopped.')),
+    backend.succeeded.then(() => backend.problem('The emulators stopped.')),
+    app.succeeded.then(() => app.problem('Expo stopped.')),
   ]);
 });

@@ -1,23 +1,11 @@
-import { z } from 'zod';
-
 import { LOOPBACK } from '@/dev/addresses';
 import { EXPO_ENV } from '@/scripts/build/expo';
 import { startProgram } from '@/scripts/runner/programs';
 
+import { DEV_ROOT } from './places';
+
 const READY = /Waiting on/;
 const CHATTER = /^\s*$|Logs for your project|Bundled \d+ms|[░▓]|Running application|React DevTools/;
-
-const manifestSchema = z.object({
-  extra: z.object({ expoClient: z.object({ hostUri: z.string() }) }),
-});
-
-/** The address that Expo gives to phones, which on a network is this machine's. */
-async function announcedHost(origin: string) {
-  const manifest = await fetch(origin, {
-    headers: { 'expo-platform': 'android', accept: 'application/json' },
-  });
-  return manifestSchema.parse(await manifest.json()).extra.expoClient.hostUri;
-}
 
 /** Metro bundles on the first request, which would be a minute of blank page. */
 async function bundleAhead(origin: string) {
@@ -29,8 +17,9 @@ async function bundleAhead(origin: string) {
 /** Serves the dev entry with Fast Refresh, and passes on Metro's errors and the app's logs. */
 export async function startAppServer(port: number, lan: boolean) {
   let ready = false;
-  const args = ['start', 'dev', '--port', String(port), lan ? '--lan' : '--localhost'];
+  const args = ['start', '--port', String(port), lan ? '--lan' : '--localhost'];
   const program = startProgram('expo', args, {
+    cwd: DEV_ROOT,
     // Under CI, Expo stops watching files.
     env: { ...EXPO_ENV, CI: undefined },
     onLine: (line) => ready && !CHATTER.test(line) && console.log(line),
@@ -38,7 +27,6 @@ export async function startAppServer(port: number, lan: boolean) {
   if (!(await program.nextLine(READY))) throw program.problem('Expo did not start.');
   ready = true;
 
-  const origin = `http://${LOOPBACK}:${port}`;
-  await bundleAhead(origin);
-  return { program, host: await announcedHost(origin) };
+  await bundleAhead(`http://${LOOPBACK}:${port}`);
+  return program;
 }

@@ -6,6 +6,9 @@ import { DEFAULT_APP_PORT } from '@/dev/addresses';
 import { fromRoot } from '@/scripts/runner/paths';
 import { Problem } from '@/scripts/runner/problem';
 
+/** Expo runs from here, because NativeWind reads the app config of the working directory. */
+export const DEV_ROOT = fromRoot('dev');
+
 const PORTS = { min: 1024, max: 65000 };
 
 /** The port of `npm run dev`'s app. Every other port, the tests' too, follows from it. */

@@ -7,6 +7,7 @@ import { gzipSync } from 'node:zlib';
 import sirv from 'sirv';
 
 import { LOOPBACK } from '@/dev/addresses';
+import { DEV_ROOT } from '@/dev/stack/places';
 import { requireFreePorts } from '@/dev/stack/prerequisites';
 import { EXPO_ENV } from '@/scripts/build/expo';
 import { runProgram } from '@/scripts/runner/programs';
@@ -17,8 +18,8 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf)$/;
 
 /** Bundles the dev entry for the web, in production mode. */
 export async function exportWebApp() {
-  const args = ['export', 'dev', '--platform', 'web', '--output-dir', TEST_FILES.web];
-  await runProgram('expo', args, { env: EXPO_ENV });
+  const args = ['export', '--platform', 'web', '--output-dir', TEST_FILES.web];
+  await runProgram('expo', args, { cwd: DEV_ROOT, env: EXPO_ENV });
 
   for (const name of readdirSync(TEST_FILES.web, { recursive: true, encoding: 'utf8' })) {
     const file = path.join(TEST_FILES.web, name);
