@@ -12,6 +12,8 @@ export const colors = {
   fieldBorder: '#8A90A2',
   /** The dot of the mark, and progress drawn on the brand colour. */
   spark: '#FFC83D',
+  /** What that progress has yet to cover. */
+  sparkTrack: '#6673D4',
 } as const;
 
 /** Each `color` keeps a contrast of at least 4.6:1 on its `tint`. */
@@ -61,6 +63,8 @@ export const sizes = {
   /** Width of the student's pages on a wide screen. */
   column: 640,
 } as const;
+
+export const shadows = { bar: '0 -2px 12px rgba(27, 29, 42, 0.1)' } as const;
 
 /** Milliseconds. */
 export const motion = { short: 180 } as const;

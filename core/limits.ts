@@ -1,7 +1,8 @@
 /** Every stated limit. `firestore.rules` repeats some, and a test holds the two together. */
 export const LIMITS = {
   nameLength: { min: 2, max: 40 },
-  passwordLength: { min: 8, max: 128 },
+  /** Auth's own reset page accepts as few as `signIn`. */
+  passwordLength: { min: 8, signIn: 6, max: 128 },
   idLength: 128,
   titleLength: 120,
   markupLength: 20_000,

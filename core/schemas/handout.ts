@@ -44,3 +44,7 @@ export const handoutItemSchema = z.object({
 export function handoutItemIdOf(handoutId: string, exerciseId: string): string {
   return `${handoutId}_${exerciseId}`;
 }
+
+/** A handout with its items read, in their order. */
+export const filledHandoutSchema = handoutSchema.extend({ exerciseIds: z.array(z.string()) });
+export type FilledHandout = z.infer<typeof filledHandoutSchema>;

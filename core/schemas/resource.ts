@@ -27,3 +27,8 @@ export const resourceSchema = z.object({
   position: z.int().default(0),
 });
 export type Resource = z.infer<typeof resourceSchema>;
+
+/** Only a media file plays in the app; a video's page opens outside. */
+export function isVideoFile({ type, url }: Resource): boolean {
+  return type === 'video' && /\.(mp4|m4v|mov|webm|3gp|m3u8)$/i.test(new URL(url).pathname);
+}

@@ -1,0 +1,1 @@
+export { HandoutsPanel as default } from '@/components/panels/handouts/HandoutsPanel';

@@ -1,0 +1,1 @@
+export { HomePanel as default } from '@/components/panels/catalogue/HomePanel';

@@ -1,0 +1,1 @@
+export { ProfilePanel as default } from '@/components/panels/account/ProfilePanel';

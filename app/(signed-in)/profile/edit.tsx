@@ -1,0 +1,1 @@
+export { EditProfilePanel as default } from '@/components/panels/account/EditProfilePanel';

@@ -1,0 +1,1 @@
+export { SetupPanel as default } from '@/components/panels/account/SetupPanel';

@@ -1,0 +1,1 @@
+export { SignInPanel as default } from '@/components/panels/account/SignInPanel';

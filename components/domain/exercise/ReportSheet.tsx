@@ -1,0 +1,51 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/domain/forms/FormText';
+import { Button } from '@/components/ui/Button';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { RadioList } from '@/components/ui/RadioList';
+import { Sheet } from '@/components/ui/Sheet';
+import { LIMITS } from '@/core/limits';
+import { REPORT_REASONS } from '@/core/schemas/report';
+import type { ReportForm } from '@/hooks/exercise/useReport';
+import { validationMessage } from '@/lib/i18n/messages';
+
+export function ReportSheet({ control, send, isOpen, close }: ReportForm) {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'reason' });
+  return (
+    <Sheet
+      open={isOpen}
+      title={t('report.title')}
+      onClose={close}
+      footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}
+    >
+      <FieldFrame
+        label={t('report.reasonLabel')}
+        labelHidden
+        error={validationMessage(fieldState.error?.message)}
+      >
+        <RadioList
+          label={t('report.reasonLabel')}
+          options={REPORT_REASONS.map((reason) => ({
+            value: reason,
+            label: t(`report.reason.${reason}`),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      </FieldFrame>
+      <FormText
+        control={control}
+        name="comment"
+        label={t('report.comment')}
+        limit={LIMITS.commentLength}
+        multiline
+      />
+    </Sheet>
+  );
+}

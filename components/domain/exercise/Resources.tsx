@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { colorOf, Text } from '@/components/ui/Text';
+import type { Resource } from '@/core/schemas/resource';
+import { useReport } from '@/hooks/exercise/useReport';
+import { useResource, useResources } from '@/hooks/exercise/useResource';
+
+import { ReportSheet } from './ReportSheet';
+import { VideoPlayer } from './VideoPlayer';
+
+const ICONS = { pdf: 'document-text', link: 'link', video: 'play-circle' } as const;
+
+function ResourceRow({ resource }: { resource: Resource }) {
+  const { t } = useTranslation();
+  const { state, open, stopPlaying, markBroken } = useResource(resource);
+  const report = useReport(resource.exerciseId, 'broken_resource');
+  return (
+    <>
+      <Card onPress={open.run} className="flex-row items-center gap-3">
+        {open.busy ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colorOf('brand')}
+            className="h-6 w-6"
+          />
+        ) : (
+          <Icon name={ICONS[resource.type]} size={24} tone="brand" />
+        )}
+        <Text className="flex-1">{resource.title}</Text>
+        <Text size="caption" tone="muted">
+          {t(`resources.type.${resource.type}`)}
+        </Text>
+      </Card>
+      {state === 'broken' && (
+        <Notice
+          icon="alert-circle-outline"
+          accent="danger"
+          text={t('resources.unavailable')}
+          action={{ label: t('exercise.report'), onPress: report.open }}
+        />
+      )}
+      <Sheet open={state === 'playing'} title={resource.title} onClose={stopPlaying}>
+        <VideoPlayer url={resource.url} onError={markBroken} />
+      </Sheet>
+      <ReportSheet {...report} />
+    </>
+  );
+}
+
+export function Resources({ exerciseId }: { exerciseId: string }) {
+  const { t } = useTranslation();
+  const resources = useResources(exerciseId);
+  if (resources.length === 0) return null;
+  return (
+    <Section
+      title={t('resources.title')}
+      aside={
+        <Text size="caption" tone="muted">
+          {t('resources.optional')}
+        </Text>
+      }
+    >
+      {resources.map((resource) => (
+        <ResourceRow key={resource.id} resource={resource} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MarkupView } from '@/components/domain/markup/MarkupView';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { accents } from '@/constants/design';
+import type { MarkupReport } from '@/core/markup/protocol';
+import type { Handout } from '@/core/schemas/handout';
+
+interface Props {
+  handout: Pick<Handout, 'subjectId' | 'grade' | 'title' | 'intro'>;
+  done: number;
+  total: number;
+  /** The intro's report is under the key `intro`. */
+  onRendered?(reports: Record<string, MarkupReport>): void;
+}
+
+export function HandoutCover({ handout, done, total, onRendered }: Props) {
+  const { t } = useTranslation();
+  const { subjectId, grade, title, intro } = handout;
+  return (
+    <View className="gap-2 rounded-sheet p-4" style={{ backgroundColor: accents[subjectId].tint }}>
+      <Text size="caption" tone={subjectId}>
+        {`${t(`school.subject.${subjectId}`)} · ${t(`school.grade.${grade}`)}`}
+      </Text>
+      <Text level={2} size="heading">
+        {title}
+      </Text>
+      {intro.trim() !== '' && (
+        <MarkupView
+          label={t('handouts.intro')}
+          blocks={[{ key: 'intro', source: intro, look: 'plain' }]}
+          onRendered={onRendered}
+        />
+      )}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <ProgressBar share={done / total} accent={subjectId} onTint />
+        </View>
+        <Text strong>{t('handouts.progress', { done, total })}</Text>
+      </View>
+    </View>
+  );
+}

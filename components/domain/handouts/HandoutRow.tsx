@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RowCard } from '@/components/ui/RowCard';
+import type { FilledHandout } from '@/core/schemas/handout';
+import { useDoneCount } from '@/hooks/work/useWork';
+
+export function HandoutRow({ handout }: { handout: FilledHandout }) {
+  const { t } = useTranslation();
+  const { id, title, subjectId, exerciseIds } = handout;
+  const done = useDoneCount(exerciseIds);
+  const total = exerciseIds.length;
+  return (
+    <RowCard
+      tile={{ accent: subjectId, icon: 'albums' }}
+      title={title}
+      detail={t('handouts.progress', { done, total })}
+      onPress={() => router.navigate(`/handout/${id}`)}
+    >
+      <ProgressBar share={done / total} accent={subjectId} />
+    </RowCard>
+  );
+}

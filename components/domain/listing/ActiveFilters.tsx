@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { type Filters, NO_FILTERS } from '@/core/listing/filters';
+
+/** A chip for each filter in force; a tap takes it off. */
+export function ActiveFilters({
+  filters,
+  onChange,
+}: {
+  filters: Filters;
+  onChange(filters: Filters): void;
+}) {
+  const { t } = useTranslation();
+  const { complexities, minRelevance, answerKeyStatuses } = filters;
+
+  const chip = (name: string, without: Partial<Filters>) => (
+    <Chip
+      key={name}
+      label={name}
+      spoken={t('filters.remove', { name })}
+      variant="tinted"
+      trailingIcon="close"
+      onPress={() => onChange({ ...filters, ...without })}
+    />
+  );
+
+  return (
+    <>
+      {complexities.map((value) =>
+        chip(t(`school.complexity.${value}`), {
+          complexities: complexities.filter((other) => other !== value),
+        }),
+      )}
+      {minRelevance > NO_FILTERS.minRelevance &&
+        chip(t('filters.atLeast', { value: minRelevance }), {
+          minRelevance: NO_FILTERS.minRelevance,
+        })}
+      {answerKeyStatuses.map((value) =>
+        chip(t(`school.answerKey.${value}`), {
+          answerKeyStatuses: answerKeyStatuses.filter((other) => other !== value),
+        }),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { type Filters, NO_FILTERS } from '@/core/listing/filters';
+import { ANSWER_KEY_STATUSES, COMPLEXITIES } from '@/core/schemas/exercise';
+
+import { RelevanceStars } from './RelevanceStars';
+
+interface Props {
+  open: boolean;
+  filters: Filters;
+  onChange(filters: Filters): void;
+  /** How many exercises these filters let through. */
+  count: number;
+  onApply(): void;
+  onClose(): void;
+}
+
+export function FilterSheet({ open, filters, onChange, count, onApply, onClose }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      open={open}
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <View className="gap-1">
+          <Button label={t('filters.show', { count })} onPress={onApply} />
+          <Button variant="link" label={t('filters.clear')} onPress={() => onChange(NO_FILTERS)} />
+        </View>
+      }
+    >
+      <ChipGroup
+        label={t('filters.complexity')}
+        options={COMPLEXITIES.map((value) => ({ value, label: t(`school.complexity.${value}`) }))}
+        values={filters.complexities}
+        onChange={(complexities) => onChange({ ...filters, complexities })}
+      />
+      <RelevanceStars
+        minimum={filters.minRelevance}
+        onChange={(minRelevance) => onChange({ ...filters, minRelevance })}
+      />
+      <ChipGroup
+        label={t('filters.answerKey')}
+        options={ANSWER_KEY_STATUSES.map((value) => ({
+          value,
+          label: t(`school.answerKey.${value}`),
+        }))}
+        values={filters.answerKeyStatuses}
+        onChange={(answerKeyStatuses) => onChange({ ...filters, answerKeyStatuses })}
+      />
+    </Sheet>
+  );
+}

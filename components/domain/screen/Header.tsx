@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { COLUMN } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+
+interface Props {
+  title: string;
+  /** A tab's header: a large title, and no way back. */
+  large?: boolean;
+  /** At the far end. */
+  children?: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Header({ title, large, children }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View className={`${COLUMN} flex-row items-center gap-1 pb-3 pt-4`}>
+      {!large && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={goBack}
+          className="-ml-3"
+        />
+      )}
+      <Text
+        level={1}
+        size={large ? 'heading' : 'lead'}
+        numberOfLines={large ? 1 : 2}
+        className="mr-1 flex-1"
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { showFailure } from '@/hooks/show-failure';
+import type { Load } from '@/hooks/useLoad';
+
+interface Props {
+  load: Load<unknown>;
+  /** The height and number of what is awaited. */
+  height: number;
+  count?: number;
+}
+
+/** Stands in for data that is not there: a skeleton while it loads, a way to retry if it failed. */
+export function Pending({ load, height, count = 3 }: Props) {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const failure = load.data === undefined ? load.failure : undefined;
+  // A second failure comes back here as `load.failure`.
+  const retry = () => void load.refresh().catch(() => {});
+  const tell = useEffectEvent(() => showFailure(failure, retry));
+  useEffect(() => (failure && focused ? tell() : undefined), [failure, focused]);
+
+  if (load.data !== undefined) return null;
+  if (!failure) return <Skeleton label={t('common.loading')} height={height} count={count} />;
+  const action = { label: t('common.retry'), onPress: retry };
+  return failure.kind === 'unreachable' ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.needsConnection')}
+      hint={t('common.needsConnectionHint')}
+      action={action}
+    />
+  ) : (
+    <EmptyState icon="alert-circle-outline" title={t('common.loadFailed')} action={action} />
+  );
+}

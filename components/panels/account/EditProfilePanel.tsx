@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { goBack, Header } from '@/components/domain/screen/Header';
+import { Screen } from '@/components/domain/screen/Screen';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { showToast } from '@/components/ui/toasts';
+import { useProfile } from '@/hooks/account/AccountProvider';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
+import { useGrade } from '@/hooks/catalogue/useGrade';
+
+import { ProfileFields } from './ProfileFields';
+
+export function EditProfilePanel() {
+  const { t } = useTranslation();
+  const { ownGrade, lookAt } = useGrade();
+  const { control, save } = useProfileForm(useProfile(), () => {
+    lookAt(ownGrade);
+    showToast({ message: t('profile.saved') });
+    goBack();
+  });
+
+  return (
+    <Screen
+      title={t('profile.editTitle')}
+      needsNetwork
+      footer={
+        <BottomBar flat>
+          <Button label={t('common.save')} busy={save.busy} onPress={save.run} />
+        </BottomBar>
+      }
+    >
+      <Header title={t('profile.editTitle')} />
+      <ScrollBody>
+        <ProfileFields control={control} hint={t('profile.workStays')} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DeadEnd } from '@/components/domain/screen/DeadEnd';
+import { Header } from '@/components/domain/screen/Header';
+import { Pending } from '@/components/domain/screen/Pending';
+import { Screen } from '@/components/domain/screen/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useSolution } from '@/hooks/exercise/useSolution';
+import { useMarks } from '@/hooks/work/useMarks';
+import { exerciseRoute } from '@/lib/links/routes';
+
+import { NextStepButton } from './NextStepButton';
+import { SolutionSteps } from './SolutionSteps';
+
+const LABEL_LOOKS = {
+  verified: { accent: 'success', icon: 'shield-checkmark' },
+  pending: { accent: 'warning', icon: 'time-outline' },
+} as const;
+
+export function SolutionPanel({ id, handoutId }: { id: string; handoutId?: string }) {
+  const { t } = useTranslation();
+  const load = useSolution(id);
+  const { exercise, solution } = load.data ?? {};
+  const { done, toggleDone } = useMarks(id);
+
+  const footer = exercise && solution && (
+    <BottomBar>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="tinted"
+          icon={done ? 'checkmark-circle' : 'checkmark-circle-outline'}
+          label={t('exercise.done')}
+          checked={done}
+          onPress={toggleDone}
+          className="flex-auto"
+        />
+        <NextStepButton exercise={exercise} handoutId={handoutId} className="flex-auto" />
+      </View>
+    </BottomBar>
+  );
+
+  return (
+    <Screen title={t('solution.title')} footer={footer}>
+      <Header title={t('solution.title')}>
+        {solution && (
+          <Badge
+            label={t(`school.answerKey.${solution.status}`)}
+            {...LABEL_LOOKS[solution.status]}
+          />
+        )}
+      </Header>
+      <ScrollBody>
+        <Pending load={load} height={280} count={1} />
+        {load.data === null && (
+          <DeadEnd title={t('exercise.notFound')} hint={t('catalogue.goneHint')} />
+        )}
+        {solution === null && (
+          <EmptyState
+            icon="lock-closed"
+            title={t('solution.locked')}
+            hint={t('solution.lockedHint')}
+            action={{
+              label: t('solution.backToExercise'),
+              onPress: () => router.dismissTo(exerciseRoute(id, handoutId)),
+            }}
+          />
+        )}
+        {exercise && solution && (
+          <SolutionSteps key={id} exercise={exercise} text={solution.text} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+
+import { AccountProvider } from '@/hooks/account/AccountProvider';
+import { useSession } from '@/hooks/account/useSession';
+
+import { ProfilePending } from './ProfilePending';
+import { STACK_OPTIONS } from './stack-options';
+
+/** Leaves for sign-in or setup, with the route to come back to. */
+function Detour({ to, comeBack }: { to: '/sign-in' | '/setup'; comeBack: boolean }) {
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={{ pathname: to, params: comeBack && next !== '/' ? { next } : {} }} />;
+}
+
+/** Lets through only someone who is signed in and has a profile. */
+export function SignedInShell() {
+  const session = useSession();
+  switch (session.status) {
+    case 'starting':
+      return null;
+    case 'signed-out':
+      return <Detour to="/sign-in" comeBack={!session.byChoice} />;
+    case 'needs-profile':
+      return <Detour to="/setup" comeBack />;
+    case 'reading-profile':
+      return <ProfilePending contact={session.identity.contact} failure={session.failure} />;
+    case 'ready':
+      return (
+        <AccountProvider
+          key={session.identity.uid}
+          account={session.account}
+          profile={session.profile}
+        >
+          <Stack screenOptions={STACK_OPTIONS} />
+        </AccountProvider>
+      );
+  }
+}

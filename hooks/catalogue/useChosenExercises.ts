@@ -1,0 +1,17 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import type { Exercise } from '@/core/schemas/exercise';
+import { useAccount } from '@/hooks/account/AccountProvider';
+import { type Load, useLoad } from '@/hooks/useLoad';
+import { chosenExercisesQuery } from '@/lib/queries/exercises';
+
+/** The published exercises among these ids, in the order given. */
+export function useChosenExercises(ids: string[]): Load<Exercise[]> {
+  const query = { ...chosenExercisesQuery(useAccount(), ids), placeholderData: keepPreviousData };
+  const load = useLoad(query, ids.length > 0);
+  const found = ids.length > 0 ? load.data : [];
+  return {
+    ...load,
+    data: found && ids.flatMap((id) => found.find((each) => each.id === id) ?? []),
+  };
+}

@@ -1,0 +1,14 @@
+import { useAccount } from '@/hooks/account/AccountProvider';
+import { joinLoads, useLoad } from '@/hooks/useLoad';
+import { exerciseQuery } from '@/lib/queries/exercises';
+import { solutionQuery } from '@/lib/queries/solutions';
+
+/** Null if the exercise is not there; its solution is null until earned. A correction shows. */
+export function useSolution(id: string) {
+  const account = useAccount();
+  return joinLoads(
+    useLoad(exerciseQuery(account, id)),
+    useLoad({ ...solutionQuery(account, id), staleTime: 0 }),
+    (exercise, solution) => exercise && { exercise, solution },
+  );
+}

@@ -1,0 +1,3 @@
+export function restartAtHome(): void {
+  location.assign('/');
+}

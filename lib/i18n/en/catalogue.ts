@@ -1,0 +1,107 @@
+export const home = {
+  title: 'Home',
+  greeting: 'Hi, {{name}}',
+  resume: 'Continue',
+  solutionIn: 'Solution in {{time}}',
+  solutionReady: 'Solution available',
+  subjects: 'Your subjects',
+  newHandouts: 'New handouts',
+  empty: 'No exercises for your grade yet.',
+  emptyVisited: 'No exercises for {{grade}} yet.',
+  emptyHint: 'They are coming. Meanwhile you can look at another grade, at the top.',
+};
+
+export const gradeView = {
+  title: 'Look at another grade',
+  chip: '{{grade}}, look at another grade',
+  own: 'Your grade',
+  hint: 'Your profile does not change.',
+  visiting: 'You are looking at {{grade}}.',
+  return: 'Back to {{grade}}',
+};
+
+export const catalogue = {
+  lessons_one: '{{count}} lesson',
+  lessons_other: '{{count}} lessons',
+  exercises_one: '{{count}} exercise',
+  exercises_other: '{{count}} exercises',
+  done_one: '{{count}} done',
+  done_other: '{{count}} done',
+  views_one: '{{count}} view',
+  views_other: '{{count}} views',
+  likes_one: '{{count}} like',
+  likes_other: '{{count}} likes',
+  minutes: '{{minutes}} min',
+  timeLeft: '{{time}} to go',
+  timeSpent: '{{time}} worked',
+  verifiedSolution: 'Verified solution',
+  forYourTrack: 'For your track',
+  otherLessons: 'Other lessons',
+  noLessons: 'No exercises in this subject yet.',
+  lesson: 'Lesson',
+  lessonNotFound: 'Lesson not found',
+  emptyLesson: 'No exercises in this lesson yet.',
+  goneHint: 'The link is incomplete, or this was withdrawn.',
+};
+
+export const filters = {
+  title: 'Filters',
+  active: 'Filters · {{count}}',
+  complexity: 'Complexity',
+  anyRelevance: 'Relevance: any',
+  relevance: 'Relevance: at least {{value}} out of 5',
+  atLeast: 'At least {{value}} out of 5',
+  answerKey: 'Solution',
+  show_zero: 'No exercise',
+  show_one: 'Show {{count}} exercise',
+  show_other: 'Show {{count}} exercises',
+  remove: 'Remove the filter {{name}}',
+  clear: 'Clear filters',
+  empty: 'No exercise matches these filters',
+};
+
+export const sorts = {
+  title: 'Sort by',
+  chip: 'Sort: {{name}}',
+  match: 'Best match',
+  relevant: 'Most relevant',
+  newest: 'Newest',
+  viewed: 'Most viewed',
+  completed: 'Most completed',
+  complex: 'Most complex',
+  liked: 'Most liked',
+  shared: 'Most shared',
+};
+
+export const search = {
+  title: 'Search',
+  field: 'Search for an exercise',
+  placeholder: 'A title, a topic, a lesson',
+  clear: 'Clear the search',
+  results_one: '{{count}} result',
+  results_other: '{{count}} results',
+  searching: 'Searching…',
+  more: 'Show more results',
+  nothing: 'No results',
+  nothingHint: 'Try another word, or look at another grade.',
+  start: 'What do you want to revise?',
+  startHint: 'Type a word from class, in French: dérivée, énergie, pH…',
+  offline: 'Search needs a connection',
+  offlineHint: 'What you have opened is still available.',
+  recentSearches: 'Recent searches',
+  recentExercises: 'Recent exercises',
+};
+
+export const handouts = {
+  title: 'Handouts',
+  one: 'Handout',
+  intro: 'Introduction',
+  progress: '{{done}}/{{total}} done',
+  resume: 'Continue the handout',
+  finished: 'Handout finished. Well done!',
+  empty: 'No handouts for {{grade}} yet.',
+  emptyHint: 'A handout gathers the exercises of a chapter, to review it in one go.',
+  browse: 'See the subjects',
+  notFound: 'Handout not found',
+  noExercises: 'No exercises in this handout yet.',
+};

@@ -1,0 +1,107 @@
+export const home = {
+  title: 'Accueil',
+  greeting: 'Salut, {{name}}',
+  resume: 'À reprendre',
+  solutionIn: 'Corrigé dans {{time}}',
+  solutionReady: 'Corrigé disponible',
+  subjects: 'Tes matières',
+  newHandouts: 'Nouvelles fiches',
+  empty: 'Pas encore d’exercices pour ta classe.',
+  emptyVisited: 'Pas encore d’exercices en {{grade}}.',
+  emptyHint: 'Ils arrivent bientôt. En attendant, tu peux regarder une autre classe, tout en haut.',
+};
+
+export const gradeView = {
+  title: 'Regarder une autre classe',
+  chip: '{{grade}}, regarder une autre classe',
+  own: 'Ta classe',
+  hint: 'Ton profil ne change pas.',
+  visiting: 'Tu regardes la {{grade}}.',
+  return: 'Revenir en {{grade}}',
+};
+
+export const catalogue = {
+  lessons_one: '{{count}} leçon',
+  lessons_other: '{{count}} leçons',
+  exercises_one: '{{count}} exercice',
+  exercises_other: '{{count}} exercices',
+  done_one: '{{count}} terminé',
+  done_other: '{{count}} terminés',
+  views_one: '{{count}} vue',
+  views_other: '{{count}} vues',
+  likes_one: '{{count}} j’aime',
+  likes_other: '{{count}} j’aime',
+  minutes: '{{minutes}} min',
+  timeLeft: 'encore {{time}}',
+  timeSpent: '{{time}} de travail',
+  verifiedSolution: 'Corrigé vérifié',
+  forYourTrack: 'Pour ta série',
+  otherLessons: 'Autres leçons',
+  noLessons: 'Pas encore d’exercices dans cette matière.',
+  lesson: 'Leçon',
+  lessonNotFound: 'Leçon introuvable',
+  emptyLesson: 'Pas encore d’exercices dans cette leçon.',
+  goneHint: 'Le lien est incomplet, ou ce contenu a été retiré.',
+};
+
+export const filters = {
+  title: 'Filtres',
+  active: 'Filtres · {{count}}',
+  complexity: 'Difficulté',
+  anyRelevance: 'Pertinence : toutes',
+  relevance: 'Pertinence : au moins {{value}} sur 5',
+  atLeast: 'Au moins {{value}} sur 5',
+  answerKey: 'Corrigé',
+  show_zero: 'Aucun exercice',
+  show_one: 'Voir {{count}} exercice',
+  show_other: 'Voir {{count}} exercices',
+  remove: 'Retirer le filtre {{name}}',
+  clear: 'Effacer les filtres',
+  empty: 'Aucun exercice ne correspond à ces filtres',
+};
+
+export const sorts = {
+  title: 'Trier par',
+  chip: 'Trier : {{name}}',
+  match: 'Meilleurs résultats',
+  relevant: 'Plus pertinents',
+  newest: 'Plus récents',
+  viewed: 'Plus vus',
+  completed: 'Plus terminés',
+  complex: 'Plus difficiles',
+  liked: 'Plus aimés',
+  shared: 'Plus partagés',
+};
+
+export const search = {
+  title: 'Recherche',
+  field: 'Chercher un exercice',
+  placeholder: 'Un titre, une notion, une leçon',
+  clear: 'Effacer la recherche',
+  results_one: '{{count}} résultat',
+  results_other: '{{count}} résultats',
+  searching: 'Recherche en cours…',
+  more: 'Voir plus de résultats',
+  nothing: 'Aucun résultat',
+  nothingHint: 'Essaie un autre mot, ou regarde dans une autre classe.',
+  start: 'Que veux-tu réviser ?',
+  startHint: 'Écris un mot du cours : dérivée, énergie, pH…',
+  offline: 'La recherche a besoin d’une connexion',
+  offlineHint: 'Ce que tu as déjà ouvert reste disponible.',
+  recentSearches: 'Recherches récentes',
+  recentExercises: 'Exercices récents',
+};
+
+export const handouts = {
+  title: 'Fiches',
+  one: 'Fiche',
+  intro: 'Introduction',
+  progress: '{{done}}/{{total}} terminés',
+  resume: 'Continuer la fiche',
+  finished: 'Fiche terminée. Bravo !',
+  empty: 'Pas encore de fiches en {{grade}}.',
+  emptyHint: 'Une fiche réunit les exercices d’un chapitre, pour tout réviser d’un coup.',
+  browse: 'Voir les matières',
+  notFound: 'Fiche introuvable',
+  noExercises: 'Pas encore d’exercices dans cette fiche.',
+};

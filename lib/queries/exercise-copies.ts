@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { type Counts, type Exercise, exerciseSchema } from '@/core/schemas/exercise';
+
+import { findListed, type Sources } from './stored-query';
+
+// An exercise is stored once, whichever list brought it, and a stored list holds only ids.
+// So every exercise of a list opens offline, and a correction shows in every list.
+
+/** Null marks one that was withdrawn. */
+const copySchema = exerciseSchema.nullable();
+const idsSchema = z.array(z.string());
+const nameOf = (id: string) => `exercise:${id}`;
+
+export const exerciseKeyOf = (id: string) => ['exercise', id];
+export const LISTS = 'exercises';
+
+export function restoreExercise({ storage }: Sources, id: string) {
+  return storage.copy.read(nameOf(id), copySchema);
+}
+
+export function restoreExercises({ storage }: Sources, ids: string[]) {
+  return storage.copy.readMany(ids.map(nameOf), copySchema);
+}
+
+export async function restoreList(sources: Sources, name: string) {
+  const ids = await sources.storage.copy.read(name, idsSchema);
+  const copies = ids && (await restoreExercises(sources, ids));
+  // With some evicted, what is left would pass for the whole list.
+  return copies?.includes(undefined) ? undefined : copies?.filter((copy) => !!copy);
+}
+
+export function keepExercises({ storage }: Sources, exercises: Exercise[], listName?: string) {
+  const values = exercises.map((each): [string, unknown] => [nameOf(each.id), each]);
+  if (listName) values.push([listName, exercises.map(({ id }) => id)]);
+  return storage.copy.writeMany(values);
+}
+
+export function findInLists({ queries }: Sources, id: string): Exercise | undefined {
+  return findListed<Exercise>(queries, LISTS, id);
+}
+
+/** Stores the latest state of one exercise, and shows it in the lists that hold it. */
+export function keepExercise({ queries, storage }: Sources, id: string, latest: Exercise | null) {
+  for (const [key, list] of queries.getQueriesData<Exercise[]>({ queryKey: [LISTS] })) {
+    if (!list?.some((exercise) => exercise.id === id)) continue;
+    const changed = list.flatMap((exercise) => (exercise.id === id ? (latest ?? []) : exercise));
+    queries.setQueryData(key, changed, { updatedAt: queries.getQueryState(key)?.dataUpdatedAt });
+  }
+  return storage.copy.write(nameOf(id), latest);
+}
+
+export function keepCounts(sources: Sources, id: string, counts: Counts): void {
+  const opened = sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id));
+  const known = findInLists(sources, id) ?? opened;
+  if (known) void keepExercise(sources, id, { ...known, ...counts });
+}

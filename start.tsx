@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { ServicesProvider } from '@/hooks/ServicesProvider';
+import { startCrashReports } from '@/lib/crash-reports/crash-reports';
+import { startTranslations } from '@/lib/i18n/translations';
+import type { Services } from '@/lib/services';
+
+export function start(services: Services): void {
+  void preventAutoHideAsync();
+  startCrashReports(services.settings.sentryDsn);
+  startTranslations();
+
+  const routes = require.context('./app', true, /\.tsx$/);
+  registerRootComponent(function Leerna() {
+    return (
+      <ServicesProvider services={services}>
+        <ExpoRoot context={routes} />
+      </ServicesProvider>
+    );
+  });
+}

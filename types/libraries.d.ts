@@ -1,0 +1,5 @@
+// These ship without types.
+declare module 'nativewind/preset' {
+  const preset: import('tailwindcss').Config;
+  export default preset;
+}
