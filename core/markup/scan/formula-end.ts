@@ -1,4 +1,4 @@
-import { MAX_DEPTH } from '@/core/markup/tex/tree';
+import { SIZE_LIMITS } from '@/core/markup/tex/size-limits';
 import { readGroup } from './groups';
 import { matchAt } from './piece';
 
@@ -21,7 +21,7 @@ export function findFormulaEnd(source: string, start: number, closer: string): n
     if (source.startsWith(closer, at)) {
       return closer === '$' && isAnotherDollar(source, start, at) ? undefined : at;
     }
-    if (token === '\\(' || token === '\\[' || environments > MAX_DEPTH) return undefined;
+    if (token === '\\(' || token === '\\[' || environments > SIZE_LIMITS.depth) return undefined;
     if (token === '\\begin') environments += 1;
     if (token === '\\end') environments -= 1;
     if (HOLDS_WORDS.test(token)) next = skipWords(source, next);

@@ -1,4 +1,4 @@
-import { MAX_DEPTH } from '@/core/markup/tex/tree';
+import { SIZE_LIMITS } from '@/core/markup/tex/size-limits';
 import { matchAt } from './piece';
 
 export type Group = { content: string; end: number };
@@ -9,7 +9,7 @@ export function readGroup(source: string, at: number, lead = / *\{/y): Group | u
   if (!opening) return undefined;
   const start = at + opening[0].length;
   let depth = 1;
-  for (let index = start; index < source.length && depth <= MAX_DEPTH; index += 1) {
+  for (let index = start; index < source.length && depth <= SIZE_LIMITS.depth; index += 1) {
     if (source[index] === '\\') index += 1;
     else if (source[index] === '{') depth += 1;
     else if (source[index] === '}') depth -= 1;

@@ -1,6 +1,9 @@
+import { NotationError } from '@/core/markup/notation-error';
 import { columnCount, fillColumns, readColumns } from './columns';
 import type { Notation, Notations } from './notation';
 import { readRows, writeRows } from './rows';
+
+const MAX_ROWS = 100;
 
 /** Environments that KaTeX lacks, and the nearest that it has. */
 const NEAREST = new Map([
@@ -31,7 +34,11 @@ const environment: Notation = ({ command, cursor, math }) => {
   if (typed.startsWith('eqnarray')) header = '{rcl}';
   if (/^align(ed)?at/.test(typed)) header = `{${columnCount(cursor.word(command))}}`;
 
-  const rows = readRows(cursor.until('\\begin', '\\end', `\\begin{${typed}}`)).map((row) => ({
+  const typedRows = readRows(cursor.until('\\begin', '\\end', `\\begin{${typed}}`));
+  if (typedRows.length > MAX_ROWS) {
+    throw new NotationError(`La formule a plus de ${MAX_ROWS} lignes : coupe-la en plusieurs.`);
+  }
+  const rows = typedRows.map((row) => ({
     ...row,
     cells: fillColumns(row.cells, spec?.columns ?? []).map((cell) => math(cell)),
   }));

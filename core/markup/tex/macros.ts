@@ -3,7 +3,8 @@ import { TexCursor } from './cursor';
 import { DEFINING_COMMAND, readDefinition, type Macro } from './definitions';
 import { FRENCH_MACROS } from './macro-table';
 import { named } from './notation';
-import { checkDepth, parseTex, type TexNode } from './tree';
+import { checkDepth } from './size-limits';
+import { parseTex, type TexNode } from './tree';
 import { UNITS } from './unit-names';
 
 /** How many nodes macros may add. It is what stops a macro that calls itself. */

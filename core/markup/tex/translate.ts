@@ -4,10 +4,12 @@ import { readNumber } from './decimals';
 import { ENVIRONMENTS } from './environments';
 import { faceBrackets } from './intervals';
 import { LAYOUT } from './layout';
+import { keepBracketsWhole } from './line-breaks';
 import type { Notations } from './notation';
 import { PASTED_ROOT } from './pasted';
 import { QUANTITIES } from './quantities';
 import { SCRIPTS } from './scripts';
+import { checkLength, SIZE_LIMITS } from './size-limits';
 import { SYSTEMS } from './systems';
 import { joinTex, type TexNode } from './tree';
 import { LETTER, MATH_SIGN, readLetters, WORDS } from './words';
@@ -42,7 +44,8 @@ function math(nodes: TexNode[]): string {
     const notation = MATH_NOTATIONS[command] ?? ANY_MODE_NOTATIONS[command];
     return notation ? notation({ command, cursor, math, text }) : command;
   });
-  return joinTex(faceBrackets(atoms).map(spacePercent));
+  const spaced = keepBracketsWhole(faceBrackets(atoms)).map(spacePercent);
+  return checkLength(joinTex(spaced), SIZE_LIMITS.formula);
 }
 
 function text(nodes: TexNode[]): string {

@@ -1,17 +1,8 @@
 import { NotationError } from '@/core/markup/notation-error';
+import { checkDepth } from './size-limits';
 
 /** A command, a single character, or the content of a pair of braces. */
 export type TexNode = string | TexNode[];
-
-/** Far beyond any real formula, and far below what would stall a phone. */
-export const MAX_DEPTH = 30;
-
-export function checkDepth(depth: number): void {
-  if (depth <= MAX_DEPTH) return;
-  throw new NotationError(
-    `La formule imbrique plus de ${MAX_DEPTH} niveaux d’accolades ou de parenthèses : simplifie-la.`,
-  );
-}
 
 export function parseTex(tex: string): TexNode[] {
   const parents: TexNode[][] = [];

@@ -1,9 +1,9 @@
 import katex from 'katex';
-import { LIMITS } from '@/core/limits';
 import { NotationError } from '@/core/markup/notation-error';
 import { explainFailure, unknownCommand } from './explain';
 import { Macros } from './macros';
 import { plainForms } from './pasted';
+import { SIZE_LIMITS } from './size-limits';
 import { translateTex } from './translate';
 import { parseTex } from './tree';
 
@@ -18,14 +18,12 @@ const MAX_SIZE_EM = 20;
 const OUTSIZED =
   /style="[^"]*(:-?([3-9]\d\d|\d{4,}|[\d.]+e\+\d+)|margin-\w+:-([2-9]\d|\d{3}))(\.\d+)?em/;
 
-/** All that one text may hand to KaTeX, once its macros and columns are written out. */
-const MAX_TEX_LENGTH = 4 * LIMITS.markupLength;
-
 /** Typesets the formulas of one text, which share their macros with no other. */
 export class Typesetter {
   readonly macros = new Macros();
   private readonly done = new Map<string, string>();
   private texLength = 0;
+  private htmlLength = 0;
 
   /** Takes in a `\newcommand`. Throws a NotationError. */
   define(tex: string): void {
@@ -34,9 +32,15 @@ export class Typesetter {
 
   /** Returns a formula's HTML. Throws a NotationError. */
   typeset(tex: string, display = false): string {
+    if (this.texLength > SIZE_LIMITS.texPerText || this.htmlLength > SIZE_LIMITS.htmlPerText) {
+      throw new NotationError(
+        'Ce texte a trop de formules : raccourcis-le ou fais-en deux exercices.',
+      );
+    }
     const key = `${this.macros.generation} ${display} ${tex}`;
     const html = this.done.get(key) ?? this.draw(tex, display);
     this.done.set(key, html);
+    this.htmlLength += html.length;
     return html;
   }
 
@@ -44,9 +48,6 @@ export class Typesetter {
     const tex = translateTex(this.macros.expand(parseTex(plainForms(typed))));
     const refused = REFUSED.exec(tex)?.[0];
     if (refused) throw unknownCommand(refused);
-    if (this.texLength + tex.length > MAX_TEX_LENGTH) {
-      throw new NotationError('Les formules de ce texte sont trop longues : raccourcis-les.');
-    }
     this.texLength += tex.length;
 
     const html = runKatex(tex, display || DISPLAY_ONLY.test(tex));
