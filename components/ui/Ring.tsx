@@ -23,7 +23,6 @@ export function Ring({ seconds, secondsLeft, color, trackColor, children }: Prop
         strokeWidth={5.5}
         trailStrokeWidth={5}
         strokeLinecap="butt"
-        rotation="counterclockwise"
         colors={trackColor}
         trailColor={color}
       >
