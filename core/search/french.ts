@@ -3,15 +3,16 @@
 const setOf = (words: string) => new Set(words.split(/\s+/));
 
 /** Never indexed, never looked for. */
-export const GRAMMAR_WORDS = setOf(`a au aux avec ce ces cet cette dans de des du dun dune elle en
+export const GRAMMAR_WORDS =
+  setOf(`a ai au aux avec ce ces cet cette dans de des du dun dune elle en
   est et il je la le les leur ma me mes moi mon ne on ou par pour qu que quel quelle quelles quels
   qui sa se ses sont sur ta te tes tu un une`);
 
 /** Said around a topic. They help an exercise that has them, and exclude none that lacks them. */
-export const FILLER_TERMS = setOf(`1ere 1re 2nde bac calculer chapitre cherche chimie classe comment
-  correction corrige cour demontrer determiner devoir difficile etudier exercice exo facile faire
-  fiche lecon math mathematique montrer niveau physique premiere probleme resoudre reviser revision
-  seconde serie stp sujet svp terminale tle trouver veux`);
+export const FILLER_TERMS = setOf(`aide bac besoin calculer chapitre cherche chimie classe comment
+  correction corrige cour demain demontrer determiner devoir difficile etudier exercice exo facile
+  faire fiche lecon math mathematique montrer niveau physique premiere probleme resoudre reviser
+  revision seconde serie stp sujet svp terminale tle trouver veux`);
 
 /** The form in the index, shared by singular and plural, and by « dérivé » and « dérivée ». */
 export function termOf(spelling: string): string {

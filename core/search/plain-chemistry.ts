@@ -8,5 +8,5 @@ export function plainChemistryOf(notation: string): string {
     .replace(/\^(?:\{([^{}]*)\}|(\d*[+-]?))/g, (_, braced, bare) => superscriptOf(braced ?? bare))
     .replace(/_(?:\{([^{}]*)\}|(\d+|\w))/g, (_, braced, bare) => subscriptOf(braced ?? bare))
     .replace(/(?<=[A-Za-z)\]])\d+/g, subscriptOf)
-    .replace(/(?<=[\p{L}\p{N})\]])[+-](?=$|[\s,;\]]|\((?:aq|[slg])\))/gu, superscriptOf);
+    .replace(/(?<=[\p{L}\p{N})\]])[+-](?=$|[\s,;/\]]|\((?:aq|[slg])\))/gu, superscriptOf);
 }

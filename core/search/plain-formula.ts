@@ -45,6 +45,10 @@ const READINGS: Record<string, Reading> = {
   ...named<Reading>('rule fcolorbox', (_, cursor) => skip(cursor, 2)),
 };
 
+export function isCommandName(word: string): boolean {
+  return `\\${word}` in READINGS;
+}
+
 const SETS: Record<string, string> = { C: 'ℂ', N: 'ℕ', Q: 'ℚ', R: 'ℝ', Z: 'ℤ' };
 const AMONG_WORDS: Record<string, string> = { '~': ' ', $: '' };
 const IN_MATHEMATICS: Record<string, string> = { '~': ' ', '&': ' ', ' ': '', '-': '−', "'": '′' };

@@ -1,4 +1,5 @@
 import { FILLER_TERMS, GRAMMAR_WORDS, rootOf, termOf } from './french';
+import { isCommandName } from './plain-formula';
 import { Vocabulary } from './vocabulary';
 import { wordsOf } from './words';
 
@@ -60,7 +61,8 @@ function termsFor(spelling: string, vocabulary: Vocabulary, doubted: boolean): S
   const offer = (offered: string[], closeness: number) =>
     offered.forEach((each) => terms.set(each, closeness));
 
-  if (doubted) offer(vocabulary.near(spelling), CLOSENESS.akin);
+  // Whoever types `frac` has not mistyped « franc ».
+  if (doubted && !isCommandName(spelling)) offer(vocabulary.near(spelling), CLOSENESS.akin);
   if (/^\p{L}./u.test(spelling)) {
     const isSymbol = term.length <= 3 || /\d/.test(term);
     if (!isSymbol) offer(vocabulary.startingWith(rootOf(term)), CLOSENESS.akin);
@@ -75,10 +77,10 @@ function respaced([first, ...rest]: string[], vocabulary: Vocabulary): string[] 
   const joined = first + (rest[0] ?? '');
   if (vocabulary.knows(joined)) return [joined, ...respaced(rest.slice(1), vocabulary)];
 
-  const isWord = (part: string) => GRAMMAR_WORDS.has(part) || vocabulary.knows(part);
-  const halves = Array.from(first, (_, at) => [first.slice(0, at), first.slice(at)]).find(
-    (parts) => !isWord(first) && parts.every((part) => /^\p{L}{2,}$/u.test(part) && isWord(part)),
-  );
+  const isWord = (part: string) =>
+    GRAMMAR_WORDS.has(part) || (/^\p{L}{4,}$/u.test(part) && vocabulary.knows(part));
+  const cuts = Array.from(first, (_, at) => [first.slice(0, at), first.slice(at)]);
+  const halves = vocabulary.knows(first) ? undefined : cuts.find((parts) => parts.every(isWord));
   const mended = halves?.filter((half) => !GRAMMAR_WORDS.has(half)) ?? [first];
   return [...mended, ...respaced(rest, vocabulary)];
 }

@@ -39,10 +39,12 @@ export class Vocabulary {
     if (/\d/.test(spelling)) return [spelling.replaceAll('0', 'o')].filter((s) => this.knows(s));
     if (spelling.length < SHORTEST.swapped) return [];
 
-    const sound = soundOf(termOf(spelling));
+    const term = termOf(spelling);
+    const sound = soundOf(term);
     const nearest = [
       ...(this.sounds.get(sound) ?? []),
-      ...[spelling, termOf(spelling)].flatMap((form) => this.oneSlipFrom(form)),
+      ...this.oneSlipFrom(spelling),
+      ...(term.length > SHORTEST.mistyped ? this.oneSlipFrom(term) : []),
     ];
     if (nearest.length > 0 || sound.length < SHORTEST.misheard) return nearest;
     return [...this.sounds.fuzzyGet(sound, 1).values()].flatMap(([terms]) => [...terms]);

@@ -5,8 +5,18 @@ export interface Word {
   end: number;
 }
 
-// A number ends at a letter, so that 2H₂O holds H₂O. A Greek letter stands alone, as in Δt.
-const WORD = /\p{N}+(?:[.,]\d+)?|\p{sc=Greek}|\p{L}(?:(?!\p{sc=Greek}|ʼ)[\p{L}\p{M}\p{N}])*/gu;
+const ORDINAL = /\d+(?:nde?|re|[eè]re?|[eè]me)\b/;
+/** It ends at a letter, so that 2H₂O holds H₂O. */
+const NUMBER = /\p{N}+(?:[.,]\d+)?/u;
+/** It stands alone, as in Δt. */
+const GREEK_LETTER = /\p{sc=Greek}/u;
+/** With its digits and its charge, as in Cu²⁺. */
+const NAME = /\p{L}(?:(?!\p{sc=Greek})[\p{L}\p{M}\p{N}])*(?:[⁺⁻](?![\p{L}\p{N}]))?/u;
+
+const WORD = new RegExp(
+  [ORDINAL, NUMBER, GREEK_LETTER, NAME].map((kind) => kind.source).join('|'),
+  'gu',
+);
 const ELISION = /\b(?:[cdjlmnst]|(?:jus|lors|puis)?qu)['’‘ʼ`´]/gi;
 
 /** What a student types for the letters that a phone's keyboard lacks. */
@@ -30,7 +40,10 @@ export function spellingOf(word: string): string {
   return word
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '')
+    .replace(/[\p{M}+−]/gu, '')
+    .replace(/^1er$/, 'premier')
+    .replace(/^1e?re$/, 'premiere')
+    .replace(/^2nd/, 'second')
     .replace(/[^a-z0-9]/g, (letter) => SPELT_OUT[letter] ?? letter);
 }
 

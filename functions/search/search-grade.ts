@@ -11,11 +11,11 @@ export async function searchGrade(
   live: LiveIndex,
   query: CallableInput<'searchExercises'>,
 ): Promise<CallableOutput<'searchExercises'>> {
-  const spellings = spellingsToSeek(query.text);
-  if (spellings.length === 0) return resultsOf([], query);
-
   const needsCounts = query.sort && SORTS_BY_COUNT.includes(query.sort);
   await Promise.all([live.catchUp(), needsCounts && live.catchUpCounts()]);
+
+  const spellings = spellingsToSeek(query.text);
+  if (spellings.length === 0) return resultsOf([], query);
 
   let matches = live.index.find(spellings);
   if (matches.length === 0) {

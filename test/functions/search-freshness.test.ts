@@ -4,6 +4,7 @@ import { searchInputSchema } from '@/core/schemas/search';
 import { DAY, MINUTE } from '@/core/time';
 import { LiveIndex } from '@/functions/search/live-index';
 import { searchGrade } from '@/functions/search/search-grade';
+import { generateCatalogue, loadCatalogue } from '@/test/bench/catalogue';
 import { db, emptyEmulators } from '@/test/support/admin';
 import { createExercise, createLesson } from '@/test/support/data';
 
@@ -95,4 +96,9 @@ test('a first reading that fails is made again by the next call', async () => {
   });
   await expect(search('tangente')).rejects.toThrow('unavailable');
   expect((await search('tangente')).total).toBe(23);
+});
+
+test('a catalogue restored with its old dates is found through its lessons', async () => {
+  await loadCatalogue(db, generateCatalogue({ grade: 11, size: 600 }));
+  expect((await search('second degré')).total).toBe(500);
 });

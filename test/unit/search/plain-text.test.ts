@@ -21,6 +21,7 @@ test.each([
     '¹⁴₆C, SO₄²⁻, H₃O⁺, CₙH₂ₙ₊₂',
   ],
   [raw`$\ce{CH3-CH2-OH}$, $\ce{Cu^{2+} + 2e- <=> Cu}$`, 'CH₃-CH₂-OH, Cu²⁺ + 2e⁻ ⇌ Cu'],
+  [raw`$\ce{Ag+/Ag}$ et \ce{NaCl}`, 'Ag⁺/Ag et NaCl'],
   [raw`$\qty{5,97e24}{\kg}$, $\SI{0,1}{\mole\per\litre}$`, '5,97 × 10²⁴ kg, 0,1 mol·L⁻¹'],
   [raw`$\begin{cases} x+y=1 \\ x-y=3 \end{cases}$`, 'x + y = 1 ; x − y = 3'],
   [raw`\begin{array}{*{2}{c}} a & b \end{array}`, 'a b'],

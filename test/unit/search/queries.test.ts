@@ -10,6 +10,7 @@ const { titles, search } = shelfOf([
   { title: QUOTIENT, statement: raw`Soit $f(x) = \frac{x\ln x}{2}$ sur $\mathbb{R}$.` },
   { title: CAR, statement: 'Les travaux de la force de frottement sont négligés.' },
   { title: 'La tontine', lesson: 'Suites numériques', instructions: 'Pense au baobab.' },
+  { title: 'Second degré', statement: 'Un bénéfice en francs, de (FR) à (AC).' },
   { title: 'Bissap', statement: raw`Son $\mathrm{pH}$ monte avec $\ce{NaOH}$.` },
   { title: 'Un photon', statement: 'Il entre dans l’œil. ![Montage](figure:kaolack)' },
   { title: 'Résonance', statement: 'Un circuit $RLC$ a cette forme.' },
@@ -39,6 +40,7 @@ test.each([
 test.each([
   'exercice sur les suites',
   'exos corrigés de maths suites terminale',
+  'j’ai un devoir de 1ère sur les suites demain',
   'exercise suites',
   'suites exerc',
   'comment calculer une suite',
@@ -51,6 +53,7 @@ test.each([
   ['sinteze', 'Synthèse'],
   ['exponanciel', 'Les noyaux'],
   ['raisonnance', 'Résonance'],
+  ['2nd degre', 'Second degré'],
   ['rcl', 'Résonance'],
   ['cineit', CAR],
   ['energiecinetique', CAR],
