@@ -1,44 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { exerciseInputSchema, exerciseSchema } from '@/core/schemas/exercise';
-import { solutionInputSchema, solutionSchema } from '@/core/schemas/solution';
-import { readResources } from '@/functions/content/resources';
+import { exerciseInputSchema } from '@/core/schemas/exercise';
+import { solutionInputSchema } from '@/core/schemas/solution';
 import { saveExercise } from '@/functions/content/save-exercise';
 import { saveSolution } from '@/functions/content/save-solution';
-import { parseDocument } from '@/functions/documents';
 import type { ExerciseEntry } from '@/scripts/content/catalogue';
 
 import { saveFigures } from './figures';
 import { type Outcome, skip, skipIfRefused, type Step, writes } from './outcome';
-import {
-  digestOf,
-  type ImportRun,
-  planPublication,
-  planText,
-  receiptOf,
-  receiptSchema,
-} from './receipt';
-
-async function readStored({ db }: ImportRun, id: string) {
-  const [exercise, solution, exerciseReceipt, solutionReceipt, resources] = await Promise.all([
-    db.doc(`exercises/${id}`).get(),
-    db.doc(`solutions/${id}`).get(),
-    receiptOf(db, 'exercise', id).get(),
-    receiptOf(db, 'solution', id).get(),
-    readResources(db, id),
-  ]);
-  const fields = parseDocument(exerciseSchema, exercise);
-  return {
-    exercise: fields && {
-      ...fields,
-      resources: resources.map(({ type, title, url }) => ({ type, title, url })),
-    },
-    solution: parseDocument(solutionSchema, solution),
-    exerciseReceipt: parseDocument(receiptSchema, exerciseReceipt),
-    solutionReceipt: parseDocument(receiptSchema, solutionReceipt),
-  };
-}
-type Stored = Awaited<ReturnType<typeof readStored>>;
+import { digestOf, type ImportRun, planPublication, planText, receiptOf } from './receipt';
+import type { Stored } from './stored-exercises';
 
 function planSolution({ ownerUid }: ImportRun, text: string, stored: Stored): Step {
   const step = planText(ownerUid, { text }, stored.solution, stored.solutionReceipt);
@@ -101,9 +72,12 @@ async function importSolution(run: ImportRun, entry: ExerciseEntry, stored: Stor
 }
 
 /** Imports an exercise, then its solution if the statement that it answers is the one in place. */
-export async function importExercise(run: ImportRun, entry: ExerciseEntry): Promise<Outcome[]> {
+export async function importExercise(
+  run: ImportRun,
+  entry: ExerciseEntry,
+  stored: Stored,
+): Promise<Outcome[]> {
   const { id, fields, solution } = entry;
-  const stored = await readStored(run, id);
   const step = await importStatement(run, entry, stored).catch(skipIfRefused);
   const outcome: Outcome = { kind: 'exercise', id, ...step };
   if (!solution && !stored.solutionReceipt) return [outcome];

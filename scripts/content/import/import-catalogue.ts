@@ -7,6 +7,7 @@ import { importHandout } from './handouts';
 import { importLesson, importSubject } from './lessons';
 import type { Outcome } from './outcome';
 import type { ImportRun } from './receipt';
+import { readStored } from './stored-exercises';
 
 /** A lesson's exercises go one by one, since each of them writes the lesson's list. */
 const LESSONS_AT_ONCE = 9;
@@ -30,8 +31,9 @@ export async function importCatalogue(
   await Readable.from(lessons).forEach(
     async (lesson: LessonEntry) => {
       finish(await importLesson(run, lesson));
-      for (const exercise of exercises.filter(({ fields }) => fields.lessonId === lesson.id)) {
-        finish(...(await importExercise(run, exercise)));
+      const entries = exercises.filter(({ fields }) => fields.lessonId === lesson.id);
+      for (const { entry, stored } of await readStored(run.db, entries)) {
+        finish(...(await importExercise(run, entry, stored)));
       }
     },
     { concurrency: LESSONS_AT_ONCE },

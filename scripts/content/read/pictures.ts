@@ -11,7 +11,7 @@ import { readLines } from './text';
 
 /** `![caption](name.ext "title")`. An address with a scheme is left to the renderer. */
 const LOCAL_PICTURE =
-  /(!\[(?:(?!\]\().){0,500}\]\() *<?((?:[^():<>"\n]|\(\d+\))+\.[a-z]{3,4})>?((?: +"[^"\n]*")? *\))/gis;
+  /(!\[(?:(?!\]\().){0,1000}\]\() *<?((?:[^():<>"\n]|\(\d+\))+\.[a-z]{3,4})>?((?: +"[^"\n]*")? *\))/gis;
 
 const MAX_BYTES = Math.floor((LIMITS.figureLength - 'data:image/svg+xml;base64,'.length) / 4) * 3;
 const SIGNATURES = { png: '89504e47', jpeg: 'ffd8ff' };

@@ -17,18 +17,20 @@ export function sectionOpenedBy(line: string): Section | undefined {
   return /^\s*#/.test(line) ? SECTION_BY_SLUG.get(slugOf(line)) : undefined;
 }
 
-/** `**Corrigé**`, `### Corigé`, `Solution :`; not `Corrige l’erreur` or `### Solution tampon`. */
+/** `**Corrigé**`, `II. Corrigé`, `### Corigé`, `Solution :`, but not `### Solution tampon`. */
 function seemsToOpenSolution(line: string): boolean {
   const label = slugOf(line.split(':')[0] ?? '');
   const correction =
     /^(cor+i?[gj]i?e+[rs]?|cor+ections?)(-(detaillee?|type|\d+|de-l-exercice.*))?$/;
+  const numbered = /^\w{1,3}-?(corrige|correction)$/;
   const answer = /^(solution|reponses)(-(detaillees?|de-l-exercice.*))?$/;
-  const isHeading = /^\s*#/.test(line);
+  const heading = slugOf(/#(.*)/.exec(line)?.[1] ?? '');
   return (
     correction.test(label) ||
+    numbered.test(slugOf(line)) ||
     // A lone lower-case word is the end of a wrapped sentence.
     (answer.test(slugOf(line)) && !/^\s*\p{Ll}/u.test(line)) ||
-    (isHeading && /^(cor+ig|.{0,3}rige$|solutions$|reponse$)/.test(label))
+    /^(cor+i?g|.{0,3}rige$|solutions$|reponse$)/.test(heading)
   );
 }
 

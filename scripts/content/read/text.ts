@@ -15,7 +15,10 @@ export function readLines(file: SourceFile): string[] | undefined {
   const lines = text.normalize('NFC').split(/\r\n?|\n/);
   const garbled = lines.findIndex((line) => line.includes('\uFFFD') || line.includes('\0'));
   if (garbled < 0) return lines;
-  file.report(garbled + 1, 'Ce fichier n’est pas en UTF-8 : enregistre-le avec l’encodage UTF-8.');
+  file.report(
+    garbled + 1,
+    'Caractère illisible : si le fichier n’est pas en UTF-8, enregistre-le en UTF-8, sinon retape la ligne.',
+  );
   return undefined;
 }
 
