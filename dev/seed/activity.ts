@@ -1,11 +1,11 @@
-import { FieldValue, type Firestore, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import { attemptIdOf } from '@/core/schemas/attempt';
 import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
 import { DAY, utcDay } from '@/core/time';
 import { unlockSecondsOf } from '@/core/unlock-rule';
-import { solutionStatusFields } from '@/functions/content/solution-status';
 import { parseDocument } from '@/functions/documents';
+import type { ImportRun } from '@/scripts/content/import/receipt';
 
 import type { People } from './people';
 import {
@@ -16,8 +16,9 @@ import {
   SAMPLE_REPORTS,
   solutionStateOf,
 } from './samples';
+import { setSampleVerdict } from './verdicts';
 
-type Writing = { db: Firestore; batch: WriteBatch; people: People };
+type Writing = ImportRun & { batch: WriteBatch; people: People };
 
 const daysAgo = (days: number) => Timestamp.fromMillis(Math.round(Date.now() - days * DAY));
 
@@ -30,12 +31,9 @@ function addCountsAndDate({ db, batch }: Writing, exercise: Exercise) {
   });
 }
 
-function addVerdict({ db, batch, people }: Writing, { id, answerKeyStatus }: Exercise) {
+function addVerdict({ batch, ...run }: Writing, { id, answerKeyStatus }: Exercise) {
   const state = solutionStateOf(id);
-  if (answerKeyStatus !== 'pending' || state === 'none' || state === 'pending') return;
-  batch.update(db.doc(`solutions/${id}`), solutionStatusFields(state, people.editor.id));
-  const mirror = state === 'draft' ? { solutionIsDraft: true } : { answerKeyStatus: state };
-  batch.update(db.doc(`exercises/${id}`), mirror);
+  if (answerKeyStatus === 'pending' && state !== 'none') setSampleVerdict(run, batch, id, state);
 }
 
 function attemptFields(exercise: Exercise, progress: Progress) {
@@ -70,13 +68,14 @@ function addReports({ db, batch, people }: Writing, { id }: Exercise) {
 }
 
 /** Gives each exercise its made-up past once, in one write with the note that it has had it. */
-export async function addActivity(db: Firestore, people: People, exerciseIds: string[]) {
+export async function addActivity(run: ImportRun, people: People, exerciseIds: string[]) {
+  const { db } = run;
   const note = db.doc('seed/activity');
   const served: string[] = (await note.get()).get('exerciseIds') ?? [];
   const newIds = exerciseIds.filter((id) => !served.includes(id));
   if (newIds.length === 0) return;
 
-  const writing = { db, batch: db.batch(), people };
+  const writing = { ...run, batch: db.batch(), people };
   const stored = await db.getAll(...newIds.map((id) => db.doc(`exercises/${id}`)));
   const exercises = stored.flatMap((document) => parseDocument(exerciseSchema, document) ?? []);
   for (const exercise of exercises) {

@@ -12,6 +12,7 @@ import { Problem } from '@/scripts/runner/problem';
 import { addActivity } from './activity';
 import { providePeople } from './people';
 import { solutionStateOf, takesOneMinute } from './samples';
+import { despiteSampleVerdicts } from './verdicts';
 
 function asSample(entry: ExerciseEntry): ExerciseEntry {
   return {
@@ -38,15 +39,14 @@ runMain(async () => {
   if (problems.length > 0) console.log(formatProblems(problems));
   const exercises = catalogue.exercises.map(asSample);
   const run = { db: project.db, ownerUid: people.editor.id, publish: true };
-  const outcomes = await importCatalogue(run, { ...catalogue, exercises });
+  const outcomes = await despiteSampleVerdicts(run, exercises, () =>
+    importCatalogue(run, { ...catalogue, exercises }),
+  );
   const skipped = outcomes.filter(({ result }) => result === 'skipped');
   for (const outcome of skipped) console.log(describeOutcome(outcome));
 
   const loaded = outcomes.filter(({ kind, result }) => kind === 'exercise' && result !== 'skipped');
-  await addActivity(
-    project.db,
-    people,
-    loaded.map(({ id }) => id),
-  );
+  const loadedIds = loaded.map(({ id }) => id);
+  await addActivity(run, people, loadedIds);
   console.log(`Seeded ${countOf(loaded.length, 'exercise')}.`);
 });
