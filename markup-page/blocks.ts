@@ -7,13 +7,17 @@ type Drawn = { block: MarkupBlock; element: HTMLElement; report: MarkupReport };
 const BULB =
   '<svg class="bulb" viewBox="0 0 24 24" aria-hidden="true"><path d="M9.5 17.5c0-3.5-3.5-4.5-3.5-9a6 6 0 0 1 12 0c0 4.5-3.5 5.5-3.5 9zM10 20h4M11 22.3h2M12 17.5v-6M10 11l2 .7 2-.7"/></svg>';
 
+/** How long a block puts off laying out its MathML, which only screen readers use. */
+const FRESH_MS = 600;
+
 let drawn = new Map<string, Drawn>();
 
 export function drawBlock(block: MarkupBlock): Drawn {
   const { html, ...report } = renderMarkup(block.source);
   const heading = block.heading ? `<h2 class="heading">${escapeHtml(block.heading)}</h2>` : '';
   const element = document.createElement('div');
-  element.className = block.look;
+  element.className = `${block.look} fresh`;
+  setTimeout(() => element.classList.remove('fresh'), FRESH_MS);
   element.innerHTML = `${block.look === 'instructions' ? BULB : ''}${heading}<div class="prose">${html}</div>`;
   return { block, element, report };
 }

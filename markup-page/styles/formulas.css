@@ -25,6 +25,16 @@
   display: inline;
 }
 
+/* The unseen MathML costs as much to lay out as all the rest, so it waits for the first paint. */
+.fresh .katex-mathml {
+  display: none;
+}
+
+/* Spares the search for a system maths font. */
+math {
+  font-family: inherit;
+}
+
 .formula {
   white-space: nowrap;
 }

@@ -1,11 +1,16 @@
-.prose p,
-.prose ul,
-.prose blockquote,
+p,
+ul,
+blockquote,
 .box {
   margin: 0.5em 0 0;
 }
 
-.prose :is(h1, h2, h3, h4, h5, h6) {
+h1,
+h2,
+h3,
+h4,
+h5,
+h6 {
   margin: 0.9em 0 0;
   font-size: var(--size-lead);
   font-weight: 600;
