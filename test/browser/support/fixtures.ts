@@ -3,12 +3,14 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import { emptyEmulators } from '@/test/support/admin';
 
 import { checkAccess } from './access';
+import { type DrivenClock, driveClock } from './clock';
 import { watchForFaults } from './faults';
 import { networkOf, type Network } from './network';
 import { openSmsInbox, type SmsInbox } from './sms';
 
 interface Fixtures {
   emptyStart: void;
+  clock: DrivenClock;
   network: Network;
   /** Shares nothing with the first but the server. */
   secondPhone: { page: Page; network: Network };
@@ -31,6 +33,7 @@ async function guard(context: BrowserContext, runTest: () => Promise<void>) {
 export const test = base.extend<Fixtures>({
   emptyStart: [({}, provide) => emptyEmulators().then(provide), { auto: true }],
   context: ({ context }, provide) => guard(context, () => provide(context)),
+  clock: ({ page }, provide) => driveClock(page).then(provide),
   network: ({ context }, provide) => provide(networkOf(context)),
   sms: ({}, provide) => provide(openSmsInbox()),
   async secondPhone({ browser }, provide) {
