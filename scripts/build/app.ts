@@ -4,29 +4,51 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { fromRoot } from '@/scripts/runner/paths';
+import { Problem } from '@/scripts/runner/problem';
 import { runProgram } from '@/scripts/runner/programs';
 
 import { EXPO_ENV } from './expo';
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sources: z.array(z.string()),
+  sourcesContent: z.array(z.string().nullable()),
+});
+type SourceMap = z.infer<typeof sourceMapSchema>;
 
 /** Hermes's compiler has no build for Linux on Arm. */
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-/** Bundles the app into `folder`, with its source maps set aside, and lists its source files. */
-export async function bundleApp(platform: string, folder: string) {
-  const args = ['--platform', platform, '--output-dir', folder, '--source-maps', 'external'];
-  await runProgram('expo', ['export', ...args, ...BYTECODE], { env: EXPO_ENV });
-
-  const mapsFolder = fromRoot('dist/source-maps', platform);
-  rmSync(mapsFolder, { recursive: true, force: true });
-  mkdirSync(mapsFolder, { recursive: true });
-
-  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+/** Moves the maps out of the folder that is published, and reads them. */
+function takeSourceMaps(from: string, to: string) {
+  rmSync(to, { recursive: true, force: true });
+  mkdirSync(to, { recursive: true });
+  return readdirSync(from, { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => {
-      const map = path.join(mapsFolder, path.basename(name));
-      renameSync(path.join(folder, name), map);
-      return sourceMapSchema.parse(JSON.parse(readFileSync(map, 'utf8'))).sources;
+    .map((name) => {
+      const map = path.join(to, path.basename(name));
+      renameSync(path.join(from, name), map);
+      return sourceMapSchema.parse(JSON.parse(readFileSync(map, 'utf8')));
     });
+}
+
+/** Any Expo command that starts meanwhile empties the file where NativeWind keeps the styles. */
+function lostItsStyles({ sources, sourcesContent }: SourceMap) {
+  return sources.some(
+    (name, at) =>
+      name.includes('css-interop/.cache/') && name.endsWith('.js') && !sourcesContent[at],
+  );
+}
+
+/** Bundles the app into `folder`, and lists its source files. */
+export async function bundleApp(platform: string, folder: string) {
+  const args = ['--platform', platform, '--output-dir', folder, '--source-maps', ...BYTECODE];
+  await runProgram('expo', ['export', ...args], { env: EXPO_ENV });
+
+  const maps = takeSourceMaps(folder, fromRoot('dist/source-maps', platform));
+  if (maps.some(lostItsStyles)) {
+    throw new Problem(
+      `The ${platform} bundle has no styles. Build again, with nothing else starting.`,
+    );
+  }
+  return maps.flatMap(({ sources }) => sources);
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -18,6 +18,9 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf)$/;
 
 /** Bundles the dev entry for the web, in production mode. */
 export async function exportWebApp() {
+  if (process.env.LEERNA_SAME_APP && existsSync(path.join(TEST_FILES.web, 'index.html'))) {
+    return console.log('Testing the app as the last run bundled it.');
+  }
   const args = ['export', '--platform', 'web', '--output-dir', TEST_FILES.web];
   await runProgram('expo', args, { cwd: DEV_ROOT, env: EXPO_ENV });
 
