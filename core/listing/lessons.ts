@@ -33,17 +33,18 @@ export function splitByTrack(lessons: Lesson[], track: Track) {
   return { forTrack: lessons.filter(suits), others: lessons.filter((lesson) => !suits(lesson)) };
 }
 
-/** The next lesson with work left, in the order that the student sees, going round to the first. */
+/** The next lesson with work left, going round to the first. Other tracks' lessons come last. */
 export function nextLesson(
   current: Pick<Lesson, 'id' | 'subjectId'>,
   gradeLessons: Lesson[],
   track: Track,
   isDone: (exerciseId: string) => boolean,
 ): Lesson | undefined {
-  const { forTrack, others } = splitByTrack(lessonsOf(current.subjectId, gradeLessons), track);
-  const shown = [...forTrack, ...others];
-  const after = shown.slice(shown.findIndex(({ id }) => id === current.id) + 1);
-  return [...after, ...shown].find(
+  const lessons = lessonsOf(current.subjectId, gradeLessons);
+  const after = lessons.slice(lessons.findIndex(({ id }) => id === current.id) + 1);
+  const withWork = [...after, ...lessons].filter(
     ({ id, exerciseIds }) => id !== current.id && !exerciseIds.every(isDone),
   );
+  const { forTrack, others } = splitByTrack(withWork, track);
+  return forTrack[0] ?? others[0];
 }

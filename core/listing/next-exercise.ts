@@ -22,8 +22,8 @@ export function nextInLesson<T extends ExerciseSummary>(
 export function nextInHandout(
   currentId: string,
   exerciseIds: string[],
-  isSettled: (exerciseId: string) => boolean,
+  isDone: (exerciseId: string) => boolean,
 ): string | undefined {
   const after = exerciseIds.slice(exerciseIds.indexOf(currentId) + 1);
-  return [...after, ...exerciseIds].find((id) => id !== currentId && !isSettled(id));
+  return [...after, ...exerciseIds].find((id) => id !== currentId && !isDone(id));
 }

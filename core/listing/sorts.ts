@@ -32,3 +32,8 @@ export function sortExercises<T extends Sortable>(exercises: T[], sort: Sort): T
     (a, b) => b[field] - a[field] || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1),
   );
 }
+
+/** Those of the ids that were found, in the ids' order. */
+export function inOrderOf<T extends { id: string }>(ids: string[], found: T[]): T[] {
+  return ids.flatMap((id) => found.find((each) => each.id === id) ?? []);
+}

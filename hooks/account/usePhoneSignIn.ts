@@ -1,9 +1,10 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { asFailure, type Refusal, refusal } from '@/core/failure';
 import { LIMITS } from '@/core/limits';
-import { presetCountry } from '@/core/phone/countries';
+import { type PhoneCountry, presetCountry } from '@/core/phone/countries';
+import { regionOf } from '@/core/phone/region';
 import { SECOND } from '@/core/time';
 import { useServices } from '@/hooks/ServicesProvider';
 import { useAction } from '@/hooks/useAction';
@@ -16,11 +17,14 @@ export type PhoneSignIn = ReturnType<typeof usePhoneSignIn>;
 
 export function usePhoneSignIn() {
   const { firebase } = useServices();
-  const [country, setCountry] = useState(() => presetCountry(getLocales()[0].regionCode));
+  const [country, setCountry] = useState(() =>
+    presetCountry(regionOf(getLocales()[0].regionCode, getCalendars()[0].timeZone)),
+  );
   const [typedNumber, setTypedNumber] = useState('');
   const [code, setCode] = useState('');
   const [sent, setSent] = useState<{ number: string; formatted: string; resendAt: number }>();
   const [refused, setRefused] = useState<Refusal>();
+  const [undelivered] = useState(() => new Set<string>());
 
   /** A refusal is shown in the form; any other failure becomes a toast. */
   async function attempt(send: () => Promise<void>): Promise<void> {
@@ -31,15 +35,27 @@ export function usePhoneSignIn() {
     });
   }
 
+  async function askForCode(number: string): Promise<void> {
+    try {
+      await requestPhoneCode(firebase, number);
+      undelivered.delete(number);
+    } catch (error) {
+      const { reason } = asFailure(error);
+      if (reason === 'sms-unavailable') undelivered.add(number);
+      if (reason !== 'sms-too-soon') throw error;
+      // The server also counts a message that failed, which must not pass for one on its way.
+      if (undelivered.has(number)) throw refusal('sms-unavailable');
+      // No new code is coming, but the last may still serve, as after a reply that was lost.
+      setRefused(reason);
+    }
+  }
+
   const sendCode = useAction(() =>
     attempt(async () => {
       const { readMobileNumber } = await loadPart(import('@/core/phone/mobile-number'));
       const phone = readMobileNumber(typedNumber, country);
       if (!phone) throw refusal('phone-invalid');
-      await requestPhoneCode(firebase, phone.number).catch((error: unknown) => {
-        // A code is already on its way, as after a reply that was lost.
-        if (asFailure(error).reason !== 'sms-too-soon') throw error;
-      });
+      await askForCode(phone.number);
       setCode('');
       setSent({
         ...phone,
@@ -56,13 +72,23 @@ export function usePhoneSignIn() {
   );
 
   return {
-    ...{ country, setCountry, typedNumber, setTypedNumber, code, refused, sendCode, verify },
+    ...{ country, typedNumber, code, refused, sendCode, verify },
     sentTo: sent?.formatted,
     secondsToResend: useSecondsUntil(sent?.resendAt ?? 0),
+    chooseCountry(chosen: PhoneCountry) {
+      setCountry(chosen);
+      setRefused(undefined);
+    },
+    typeNumber(typed: string) {
+      setTypedNumber(typed);
+      setRefused(undefined);
+    },
     typeCode(typed: string) {
       const digits = typed.replace(/\D/g, '').slice(0, LIMITS.phoneCode.digits);
+      if (digits === code) return;
       setCode(digits);
-      if (digits !== code && digits.length === LIMITS.phoneCode.digits) void verify.run(digits);
+      setRefused(undefined);
+      if (digits.length === LIMITS.phoneCode.digits) void verify.run(digits);
     },
     changeNumber() {
       setSent(undefined);

@@ -2,30 +2,33 @@ import { useMemo, useState } from 'react';
 
 import { filterExercises, type Filters, NO_FILTERS } from '@/core/listing/filters';
 import { DEFAULT_SORT, sortExercises } from '@/core/listing/sorts';
+import type { Exercise } from '@/core/schemas/exercise';
 import { useAccount } from '@/hooks/account/AccountProvider';
-import { useLoad } from '@/hooks/useLoad';
+import { type Load, useLoad } from '@/hooks/useLoad';
 import { lessonExercisesQuery } from '@/lib/queries/exercises';
+
+export function useLessonExercises(lessonId: string, wanted = true): Load<Exercise[]> {
+  const { data: read, ...load } = useLoad(lessonExercisesQuery(useAccount(), lessonId), wanted);
+  // An exercise read again since may have moved to another lesson.
+  const data = useMemo(() => read?.filter((each) => each.lessonId === lessonId), [read, lessonId]);
+  return { ...load, data };
+}
 
 /** One lesson's exercises, read once. Filters and sorts then cost no request. */
 export function useLessonList(lessonId: string) {
-  const all = useLoad(lessonExercisesQuery(useAccount(), lessonId));
+  const all = useLessonExercises(lessonId);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState(DEFAULT_SORT);
 
-  // An exercise read again since may have moved to another lesson.
-  const inLesson = useMemo(
-    () => all.data?.filter((each) => each.lessonId === lessonId) ?? [],
-    [all.data, lessonId],
-  );
   const shown = useMemo(
-    () => sortExercises(filterExercises(inLesson, filters), sort),
-    [inLesson, filters, sort],
+    () => sortExercises(filterExercises(all.data ?? [], filters), sort),
+    [all.data, filters, sort],
   );
-  const countWith = (draft: Filters) => filterExercises(inLesson, draft).length;
+  const countWith = (draft: Filters) => all.data && filterExercises(all.data, draft).length;
 
   return {
     all,
-    total: inLesson.length,
+    total: all.data?.length ?? 0,
     shown,
     controls: { filters, setFilters, sort, setSort, countWith },
   };

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
 
 import { asFailure } from '@/core/failure';
 import { filterExercises, type Filters, NO_FILTERS } from '@/core/listing/filters';
@@ -8,21 +9,19 @@ import { lineSchema } from '@/core/schemas/fields';
 import { type SearchHit, searchInputSchema } from '@/core/schemas/search';
 import { useAccount } from '@/hooks/account/AccountProvider';
 import { useAction } from '@/hooks/useAction';
+import { useAfterPause } from '@/hooks/useAfterPause';
 import type { Load } from '@/hooks/useLoad';
-import { searchQuery } from '@/lib/queries/search';
+import { useOffline } from '@/hooks/useOffline';
+import { outdateSearches, searchQuery } from '@/lib/queries/search';
 
 import { useGrade } from './useGrade';
 
-const TYPING_PAUSE = 350;
 const SHORTEST_SEARCH = 2;
 
-function useAfterPause(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), text ? TYPING_PAUSE : 0);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
+/** A like or a save between two pages can move a hit from one to the next. */
+function joinPages(pages: { hits: SearchHit[] }[]): SearchHit[] {
+  const hits = pages.flatMap((page) => page.hits);
+  return [...new Map(hits.map((hit) => [hit.exercise.id, hit])).values()];
 }
 
 export type Search = ReturnType<typeof useSearch>;
@@ -38,33 +37,43 @@ export function useSearch() {
   const problem = searchInputSchema.shape.text.safeParse(cleaned).error?.issues[0]?.message;
   const wanted = !problem && cleaned.length >= SHORTEST_SEARCH ? cleaned : '';
   const text = useAfterPause(wanted);
+  const request = { grade, text, filters, sort: sort === 'match' ? undefined : sort };
   const query = useInfiniteQuery({
-    ...searchQuery(account, { grade, text, filters, sort: sort === 'match' ? undefined : sort }),
-    enabled: text !== '',
+    ...searchQuery(account, request),
+    enabled: useIsFocused(),
     placeholderData: keepPreviousData,
   });
 
-  const pages = query.data?.pages;
-  const hits = useMemo(() => pages?.flatMap((page) => page.hits), [pages]);
-  const { total = 0, tallies = [] } = pages?.[0] ?? {};
-  const countWith = (draft: Filters) =>
-    filterExercises(tallies, draft).reduce((sum, { count }) => sum + count, 0);
   const searching = text !== wanted || query.isPlaceholderData;
+  // While the next search runs the last hits stay, but the last "nothing" would be false.
+  const pages = searching && query.data?.pages[0]?.total === 0 ? undefined : query.data?.pages;
   const results: Load<SearchHit[]> = {
-    // While the next search runs the last hits stay, but the last "nothing" would be false.
-    data: searching && hits?.length === 0 ? undefined : hits,
-    failure: query.error ? asFailure(query.error) : undefined,
+    data: useMemo(() => pages && joinPages(pages), [pages]),
+    failure: query.error && !searching ? asFailure(query.error) : undefined,
     refresh: () => query.refetch({ throwOnError: true }),
   };
+  const { total = 0, tallies } = pages?.[0] ?? {};
+  const countWith = (draft: Filters) =>
+    tallies && filterExercises(tallies, draft).reduce((sum, { count }) => sum + count, 0);
   const more = useAction(() => query.fetchNextPage({ throwOnError: true }));
 
+  const active = wanted !== '';
+  const answered = active && !searching && results.data !== undefined;
+  const unreachable = useOffline() || results.failure?.kind === 'unreachable';
+
+  function remember(): void {
+    if (wanted) account.recents.add('searches', wanted);
+  }
+
   return {
-    ...{ typed, setTyped, problem, results, total, searching },
-    active: wanted !== '',
+    ...{ typed, setTyped, problem, active, request, results, total, searching, remember },
+    offline: unreachable && !answered,
     more: query.hasNextPage ? more : undefined,
     controls: { filters, setFilters, sort, setSort, countWith },
-    remember() {
-      if (wanted) account.recents.add('searches', wanted);
+    noteOpenedHit() {
+      remember();
+      // The student is about to change the views and likes that its card shows.
+      outdateSearches(account);
     },
   };
 }

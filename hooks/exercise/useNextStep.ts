@@ -2,47 +2,45 @@ import { nextLesson } from '@/core/listing/lessons';
 import { nextInHandout, nextInLesson } from '@/core/listing/next-exercise';
 import type { Exercise } from '@/core/schemas/exercise';
 import { isDone } from '@/core/work/progress';
-import { useAccount, useProfile } from '@/hooks/account/AccountProvider';
+import { useProfile } from '@/hooks/account/AccountProvider';
+import { useLessonExercises } from '@/hooks/catalogue/useLessonList';
 import { useLessons } from '@/hooks/catalogue/useLessons';
-import { useLoad } from '@/hooks/useLoad';
+import { useHandout } from '@/hooks/handouts/useHandouts';
 import { useWork } from '@/hooks/work/useWork';
-import { exerciseRoute } from '@/lib/links/routes';
-import { lessonExercisesQuery } from '@/lib/queries/exercises';
-import { handoutQuery } from '@/lib/queries/handouts';
+import { exerciseRoute, handoutRoute, lessonRoute } from '@/lib/links/routes';
 
 interface NextStep {
-  to: 'exercise' | 'lesson' | 'handout' | 'home';
+  to: 'exercise' | 'lesson' | 'nextLesson' | 'handout' | 'home';
   route: string;
 }
 
-/** Where to go after this exercise; nothing while that is being read. */
-export function useNextStep(exercise: Exercise, handoutId = ''): NextStep | undefined {
-  const account = useAccount();
+/**
+ * Where to go after this exercise; nothing while that is being read. Where it cannot be read, the
+ * step is the handout or the lesson itself, whose screen says why.
+ */
+export function useNextStep(exercise: Exercise, handoutId?: string): NextStep | undefined {
+  const { id, lessonId, subjectId, grade } = exercise;
   const { track } = useProfile();
   const work = useWork(({ attempts, entries }) => ({ attempts, entries }));
-  const done = (id: string) => isDone(work, id);
-  const lessons = useLessons(exercise.grade);
-  const handout = useLoad(handoutQuery(account, handoutId), handoutId !== '');
-  const siblings = useLoad(lessonExercisesQuery(account, exercise.lessonId), handoutId === '');
+  const done = (exerciseId: string) => isDone(work, exerciseId);
+  const handout = useHandout(handoutId);
+  const inHandout = handoutId !== undefined && handout.data !== null;
+  const siblings = useLessonExercises(lessonId, !inHandout);
+  const lessons = useLessons(grade);
 
-  const loads = [lessons, handoutId ? handout : siblings];
-  if (loads.some(({ data, failure }) => data === undefined && !failure)) return undefined;
-
-  if (handout.data) {
-    const withdrawn = (id: string) => lessons.data?.every((each) => !each.exerciseIds.includes(id));
-    const next = nextInHandout(
-      exercise.id,
-      handout.data.exerciseIds,
-      (id) => done(id) || !!withdrawn(id),
-    );
+  if (inHandout) {
+    if (!handout.data && !handout.failure) return undefined;
+    const next = nextInHandout(id, handout.data?.exercises.map((each) => each.id) ?? [], done);
     return next
       ? { to: 'exercise', route: exerciseRoute(next, handoutId) }
-      : { to: 'handout', route: `/handout/${handoutId}` };
+      : { to: 'handout', route: handoutRoute(handoutId) };
   }
 
-  const sibling = nextInLesson(exercise, siblings.data ?? [], done);
+  if (!siblings.data) return siblings.failure && { to: 'lesson', route: lessonRoute(lessonId) };
+  const sibling = nextInLesson(exercise, siblings.data, done);
   if (sibling) return { to: 'exercise', route: exerciseRoute(sibling.id) };
-  const current = { id: exercise.lessonId, subjectId: exercise.subjectId };
-  const lesson = nextLesson(current, lessons.data ?? [], track, done);
-  return lesson ? { to: 'lesson', route: `/lesson/${lesson.id}` } : { to: 'home', route: '/' };
+
+  if (!lessons.data && !lessons.failure) return undefined;
+  const lesson = nextLesson({ id: lessonId, subjectId }, lessons.data ?? [], track, done);
+  return lesson ? { to: 'nextLesson', route: lessonRoute(lesson.id) } : { to: 'home', route: '/' };
 }

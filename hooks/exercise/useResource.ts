@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Failure } from '@/core/failure';
 import { isVideoFile, type Resource } from '@/core/schemas/resource';
 import { useAccount } from '@/hooks/account/AccountProvider';
+import { showFailure } from '@/hooks/show-failure';
 import { useAction } from '@/hooks/useAction';
 import { useLoad } from '@/hooks/useLoad';
 import { connection } from '@/lib/connection';
@@ -17,20 +18,34 @@ export function useResources(exerciseId: string): Resource[] {
 /** Nothing is asked of a resource's address before the tap. */
 export function useResource(resource: Resource) {
   const { sync } = useAccount();
-  const [state, setState] = useState<'idle' | 'playing' | 'broken'>('idle');
+  const [state, setState] = useState<'unchecked' | 'sound' | 'playing' | 'broken'>('unchecked');
+
+  /** Our own server tells a resource that is gone from a phone that is offline. */
+  async function blameResourceOrNetwork(): Promise<void> {
+    if (!connection.getState().offline) await sync.refresh();
+    if (connection.getState().offline) throw new Failure('unreachable');
+    setState('broken');
+  }
 
   const open = useAction(async () => {
-    const answer = await probe(resource.url);
-    if (answer === 'no-answer') {
-      // Our own server tells a host that is gone from a phone that is offline.
-      if (!connection.getState().offline) await sync.refresh();
-      if (connection.getState().offline) throw new Failure('unreachable');
-    }
-    if (answer !== 'maybe') return setState('broken');
+    // A second tap opens at once, in case the browser held back a tab that came late.
+    const answer = state === 'sound' ? 'maybe' : await probe(resource.url);
+    if (answer === 'gone') return setState('broken');
+    if (answer === 'no-answer') return blameResourceOrNetwork();
     if (isVideoFile(resource)) return setState('playing');
-    setState('idle');
+    setState('sound');
     await openOutside(resource.url);
   });
 
-  return { state, open, stopPlaying: () => setState('idle'), markBroken: () => setState('broken') };
+  // To a browser, a site that shuts other pages out looks like one that is gone.
+  const openAnyway = useAction(() => openOutside(resource.url));
+
+  return {
+    ...{ state, open, openAnyway },
+    stopPlaying: () => setState('unchecked'),
+    explainPlayerError() {
+      setState('unchecked');
+      blameResourceOrNetwork().catch((error: unknown) => showFailure(error, open.run));
+    },
+  };
 }

@@ -1,9 +1,16 @@
+import { inOrderOf } from '@/core/listing/sorts';
+import type { Exercise } from '@/core/schemas/exercise';
+import type { Handout } from '@/core/schemas/handout';
 import type { Grade } from '@/core/schemas/school';
 import { useAccount } from '@/hooks/account/AccountProvider';
-import { useChosenExercises } from '@/hooks/catalogue/useChosenExercises';
 import { usePublishedIds, useSubjects } from '@/hooks/catalogue/useLessons';
-import { joinLoads, useLoad } from '@/hooks/useLoad';
-import { handoutQuery, handoutsQuery } from '@/lib/queries/handouts';
+import { joinLoads, type Load, useLoad } from '@/hooks/useLoad';
+import { handoutExercisesQuery, handoutQuery, handoutsQuery } from '@/lib/queries/handouts';
+
+interface OpenedHandout {
+  handout: Handout;
+  exercises: Exercise[];
+}
 
 /** A grade's handouts, newest first, each with its published exercises only. */
 export function useHandouts(grade: Grade, most?: number) {
@@ -23,9 +30,17 @@ export function useHandoutsBySubject(grade: Grade) {
   );
 }
 
-/** Null if it is not there. */
-export function useHandout(id: string) {
-  const load = useLoad(handoutQuery(useAccount(), id));
-  const chosen = useChosenExercises(load.data?.exerciseIds ?? []);
-  return joinLoads(load, chosen, (handout, exercises) => handout && { handout, exercises });
+/** A handout with the exercises that it shows, in order. Null if it is not there. */
+export function useHandout(id: string | undefined): Load<OpenedHandout | null> {
+  const account = useAccount();
+  const load = useLoad(handoutQuery(account, id ?? ''), id !== undefined);
+  const ids = load.data?.exerciseIds ?? [];
+  const published = useLoad(handoutExercisesQuery(account, id ?? '', ids), Boolean(load.data));
+  if (load.data === null) return { ...load, data: null };
+
+  return joinLoads(load, published, (handout, found) => {
+    // As on the handout's row, an exercise since moved to another grade is left out.
+    const ofGrade = found.filter(({ grade }) => grade === handout?.grade);
+    return handout && { handout, exercises: inOrderOf(ids, ofGrade) };
+  });
 }

@@ -13,6 +13,10 @@ export const exerciseRoute = (id: string, handoutId?: string) =>
 export const solutionRoute = (id: string, handoutId?: string) =>
   `${exerciseRoute(id)}/solution${within(handoutId)}`;
 
+export const lessonRoute = (id: string) => `/lesson/${encodeURIComponent(id)}`;
+
+export const handoutRoute = (id: string) => `/handout/${encodeURIComponent(id)}`;
+
 /** An https link where there is an origin, since WhatsApp does not make `leerna://` tappable. */
 export function exerciseLink(id: string, webOrigin: string | undefined): string {
   return webOrigin ? webOrigin + exerciseRoute(id) : createURL(exerciseRoute(id));

@@ -1,17 +1,28 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import type { CallableRequest } from '@/core/callables';
-import { SECOND } from '@/core/time';
+import { MINUTE, SECOND } from '@/core/time';
 
 import type { Sources } from './stored-query';
 
-/** Each search has its own key, so a late reply can never replace a newer one. */
-export function searchQuery({ server }: Sources, search: CallableRequest<'searchExercises'>) {
+const SEARCHES = 'search';
+
+/**
+ * Each search has its own key, so a late reply can never replace a newer one. With no text it finds
+ * nothing, but has the server build the grade's index while the student is still typing.
+ */
+export function searchQuery({ server }: Sources, asked: CallableRequest<'searchExercises'>) {
+  const search = asked.text ? asked : { grade: asked.grade, text: '' };
   return infiniteQueryOptions({
-    queryKey: ['search', search],
+    queryKey: [SEARCHES, search],
     queryFn: ({ pageParam: page }) => server.call('searchExercises', { ...search, page }),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.hasMore ? pages.length : undefined),
-    staleTime: 30 * SECOND,
+    staleTime: search.text ? 30 * SECOND : 10 * MINUTE,
   });
+}
+
+/** Has each search asked again when it is next on show. */
+export function outdateSearches({ queries }: Sources): void {
+  void queries.invalidateQueries({ queryKey: [SEARCHES], refetchType: 'none' });
 }

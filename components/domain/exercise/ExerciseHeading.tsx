@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GradeBadge } from '@/components/domain/grade/GradeBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/limits';
@@ -24,9 +25,7 @@ export function ExerciseHeading({ exercise, otherGrade }: Props) {
         {title}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
-        {otherGrade && (
-          <Badge label={t(`school.grade.${otherGrade}`)} accent="brand" icon="school" />
-        )}
+        {otherGrade && <GradeBadge grade={otherGrade} />}
         <ExerciseBadges complexity={complexity} answerKeyStatus={answerKeyStatus} />
         <Badge
           icon="star"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -18,7 +19,7 @@ const ICONS = { pdf: 'document-text', link: 'link', video: 'play-circle' } as co
 
 function ResourceRow({ resource }: { resource: Resource }) {
   const { t } = useTranslation();
-  const { state, open, stopPlaying, markBroken } = useResource(resource);
+  const { state, open, openAnyway, stopPlaying, explainPlayerError } = useResource(resource);
   const report = useReport(resource.exerciseId, 'broken_resource');
   return (
     <>
@@ -38,24 +39,31 @@ function ResourceRow({ resource }: { resource: Resource }) {
         </Text>
       </Card>
       {state === 'broken' && (
-        <Notice
-          icon="alert-circle-outline"
-          accent="danger"
-          text={t('resources.unavailable')}
-          action={{ label: t('exercise.report'), onPress: report.open }}
-        />
+        <View>
+          <Notice
+            icon="alert-circle-outline"
+            accent="danger"
+            text={t('resources.unavailable')}
+            action={{ label: t('exercise.report'), onPress: report.open }}
+          />
+          <Button
+            variant="quiet"
+            icon="open-outline"
+            label={t('resources.openAnyway')}
+            onPress={openAnyway.run}
+          />
+        </View>
       )}
       <Sheet open={state === 'playing'} title={resource.title} onClose={stopPlaying}>
-        <VideoPlayer url={resource.url} onError={markBroken} />
+        <VideoPlayer url={resource.url} onError={explainPlayerError} />
       </Sheet>
       <ReportSheet {...report} />
     </>
   );
 }
 
-export function Resources({ exerciseId }: { exerciseId: string }) {
+export function ResourceList({ resources }: { resources: Resource[] }) {
   const { t } = useTranslation();
-  const resources = useResources(exerciseId);
   if (resources.length === 0) return null;
   return (
     <Section
@@ -71,4 +79,8 @@ export function Resources({ exerciseId }: { exerciseId: string }) {
       ))}
     </Section>
   );
+}
+
+export function Resources({ exerciseId }: { exerciseId: string }) {
+  return <ResourceList resources={useResources(exerciseId)} />;
 }

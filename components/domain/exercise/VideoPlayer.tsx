@@ -1,13 +1,17 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 export function VideoPlayer({ url, onError }: { url: string; onError(): void }) {
   const player = useVideoPlayer(url);
-  useEffect(() => player.play(), [player]);
+  const started = useRef(false);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
+    // It is ready again after each seek, which must not undo a pause.
+    if (status !== 'readyToPlay' || started.current) return;
+    started.current = true;
+    player.play();
   });
   return (
     <View className="aspect-video overflow-hidden rounded-field bg-text">

@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowCard } from '@/components/ui/RowCard';
 import type { FilledHandout } from '@/core/schemas/handout';
 import { useDoneCount } from '@/hooks/work/useWork';
+import { handoutRoute } from '@/lib/links/routes';
 
 export function HandoutRow({ handout }: { handout: FilledHandout }) {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function HandoutRow({ handout }: { handout: FilledHandout }) {
       tile={{ accent: subjectId, icon: 'albums' }}
       title={title}
       detail={t('handouts.progress', { done, total })}
-      onPress={() => router.navigate(`/handout/${id}`)}
+      onPress={() => router.navigate(handoutRoute(id))}
     >
       <ProgressBar share={done / total} accent={subjectId} />
     </RowCard>

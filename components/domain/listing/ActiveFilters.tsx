@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { type Filters, NO_FILTERS } from '@/core/listing/filters';
@@ -26,7 +27,7 @@ export function ActiveFilters({
   );
 
   return (
-    <>
+    <View className="flex-row flex-wrap gap-2">
       {complexities.map((value) =>
         chip(t(`school.complexity.${value}`), {
           complexities: complexities.filter((other) => other !== value),
@@ -41,6 +42,6 @@ export function ActiveFilters({
           answerKeyStatuses: answerKeyStatuses.filter((other) => other !== value),
         }),
       )}
-    </>
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { COLUMN } from '@/components/ui/ScrollBody';
 
 interface Props<T> extends FlatListProps<T> {
   /** What the student asked for. When it changes, the list goes back to its top. */
-  request: unknown[];
+  request: object;
 }
 
 /** A list that draws only the cards near the screen, however many there are. */

@@ -13,8 +13,8 @@ interface Props {
   open: boolean;
   filters: Filters;
   onChange(filters: Filters): void;
-  /** How many exercises these filters let through. */
-  count: number;
+  /** How many exercises these filters let through; unknown while the list loads. */
+  count: number | undefined;
   onApply(): void;
   onClose(): void;
 }
@@ -28,7 +28,10 @@ export function FilterSheet({ open, filters, onChange, count, onApply, onClose }
       onClose={onClose}
       footer={
         <View className="gap-1">
-          <Button label={t('filters.show', { count })} onPress={onApply} />
+          <Button
+            label={count === undefined ? t('filters.apply') : t('filters.show', { count })}
+            onPress={onApply}
+          />
           <Button variant="link" label={t('filters.clear')} onPress={() => onChange(NO_FILTERS)} />
         </View>
       }

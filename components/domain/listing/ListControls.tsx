@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/Chip';
 import { RadioList } from '@/components/ui/RadioList';
 import { COLUMN } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
-import { SideScroll } from '@/components/ui/SideScroll';
 import { countActiveFilters, type Filters } from '@/core/listing/filters';
 import type { Sort } from '@/core/listing/sorts';
 
@@ -16,7 +15,7 @@ import { FilterSheet } from './FilterSheet';
 interface Props<Order> {
   filters: Filters;
   setFilters(filters: Filters): void;
-  countWith(filters: Filters): number;
+  countWith(filters: Filters): number | undefined;
   sorts: readonly Order[];
   sort: Order;
   setSort(sort: NoInfer<Order>): void;
@@ -53,11 +52,7 @@ export function ListControls<Order extends Sort | 'match'>(props: Props<Order>) 
           onPress={() => setSheet('sort')}
         />
       </View>
-      {count > 0 && (
-        <SideScroll>
-          <ActiveFilters filters={filters} onChange={setFilters} />
-        </SideScroll>
-      )}
+      {count > 0 && <ActiveFilters filters={filters} onChange={setFilters} />}
       <FilterSheet
         open={sheet === 'filters'}
         filters={draft}

@@ -34,7 +34,7 @@ function NumberStep({ phone, error }: StepProps) {
       <Select
         label={t('signIn.country')}
         value={phone.country}
-        onChange={phone.setCountry}
+        onChange={phone.chooseCountry}
         options={PHONE_COUNTRIES.map((value) => ({
           value,
           label: t(`countries.${value}`),
@@ -46,7 +46,7 @@ function NumberStep({ phone, error }: StepProps) {
         hint={t('signIn.numberHint')}
         error={error}
         value={phone.typedNumber}
-        onChangeText={phone.setTypedNumber}
+        onChangeText={phone.typeNumber}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={() => phone.sendCode.run()}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type ListRenderItem, View } from 'react-native';
 
 import { ExerciseCard } from '@/components/domain/exercise/ExerciseCard';
+import { GradeBadge } from '@/components/domain/grade/GradeBadge';
 import { CardList } from '@/components/domain/listing/CardList';
 import { ListControls } from '@/components/domain/listing/ListControls';
 import { NothingMatches } from '@/components/domain/listing/NothingMatches';
@@ -12,6 +13,7 @@ import { Screen } from '@/components/domain/screen/Screen';
 import { Text } from '@/components/ui/Text';
 import { SORTS } from '@/core/listing/sorts';
 import type { Exercise } from '@/core/schemas/exercise';
+import { useProfile } from '@/hooks/account/AccountProvider';
 import { useLessonList } from '@/hooks/catalogue/useLessonList';
 import { useLesson } from '@/hooks/catalogue/useLessons';
 import { useWarmExercisePage } from '@/hooks/exercise/useWarmExercisePage';
@@ -37,6 +39,7 @@ function Tally({ exercises }: { exercises: Exercise[] }) {
 
 export function LessonPanel({ id }: { id: string }) {
   const { t } = useTranslation();
+  const { grade } = useProfile();
   const lesson = useLesson(id).data;
   const { all, total, shown, controls } = useLessonList(id);
   const title = lesson?.title ?? t('catalogue.lesson');
@@ -52,10 +55,12 @@ export function LessonPanel({ id }: { id: string }) {
 
   return (
     <Screen title={title}>
-      <Header title={title} />
+      <Header title={title}>
+        {lesson && lesson.grade !== grade && <GradeBadge grade={lesson.grade} />}
+      </Header>
       {(!all.data || total > 0) && <ListControls {...controls} sorts={SORTS} />}
       <CardList
-        request={[id, controls.filters, controls.sort]}
+        request={[controls.filters, controls.sort]}
         data={shown}
         renderItem={renderCard}
         ListHeaderComponent={<Tally exercises={shown} />}

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { COLUMN } from '@/components/ui/ScrollBody';
 import { TextField } from '@/components/ui/TextField';
 import { useSearch } from '@/hooks/catalogue/useSearch';
-import { useOffline } from '@/hooks/useOffline';
 import { validationMessage } from '@/lib/i18n/messages';
 
 import { SearchRecents } from './SearchRecents';
@@ -16,10 +15,7 @@ import { SearchResults } from './SearchResults';
 export function SearchPanel() {
   const { t } = useTranslation();
   const search = useSearch();
-  const { results, searching, active } = search;
-  const answered = active && !searching && results.data !== undefined;
-  const unreachable = useOffline() || (active && results.failure?.kind === 'unreachable');
-  const offline = unreachable && !answered;
+  const { active, offline } = search;
 
   return (
     <Screen title={t('search.title')} inTabs>

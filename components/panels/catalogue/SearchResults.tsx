@@ -21,8 +21,7 @@ export function SearchResults({ search }: { search: Search }) {
 
   function emptyState() {
     if (!results.data) return <Pending load={results} height={113} />;
-    if (controls.countWith(NO_FILTERS) > 0)
-      return <NothingMatches setFilters={controls.setFilters} />;
+    if (controls.countWith(NO_FILTERS)) return <NothingMatches setFilters={controls.setFilters} />;
     return <EmptyState icon="search" title={t('search.nothing')} hint={t('search.nothingHint')} />;
   }
 
@@ -30,12 +29,12 @@ export function SearchResults({ search }: { search: Search }) {
     <>
       <ListControls {...controls} sorts={['match', ...SORTS]} />
       <CardList
-        request={[search.typed, controls.filters, controls.sort]}
+        request={search.request}
         data={results.data}
         keyExtractor={({ exercise }) => exercise.id}
         renderItem={({ item }) => (
           <View className="pb-3">
-            <SearchHitCard hit={item} onOpen={search.remember} />
+            <SearchHitCard hit={item} onOpen={search.noteOpenedHit} />
           </View>
         )}
         ListHeaderComponent={

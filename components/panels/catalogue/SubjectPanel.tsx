@@ -19,6 +19,7 @@ import { useProfile } from '@/hooks/account/AccountProvider';
 import { useGrade } from '@/hooks/catalogue/useGrade';
 import { useLessons } from '@/hooks/catalogue/useLessons';
 import { useDoneCount } from '@/hooks/work/useWork';
+import { lessonRoute } from '@/lib/links/routes';
 
 function LessonRow({ lesson, tile }: { lesson: Lesson; tile: TileProps }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ function LessonRow({ lesson, tile }: { lesson: Lesson; tile: TileProps }) {
       tile={tile}
       title={lesson.title}
       detail={done > 0 ? `${exercises} · ${t('catalogue.done', { count: done })}` : exercises}
-      onPress={() => router.navigate(`/lesson/${lesson.id}`)}
+      onPress={() => router.navigate(lessonRoute(lesson.id))}
     >
       {done > 0 && <ProgressBar share={done / total} accent={lesson.subjectId} />}
     </RowCard>

@@ -11,6 +11,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { hasSolutionToGive } from '@/core/work/unlock-stage';
 import { useSolution } from '@/hooks/exercise/useSolution';
 import { useMarks } from '@/hooks/work/useMarks';
 import { exerciseRoute } from '@/lib/links/routes';
@@ -60,11 +61,11 @@ export function SolutionPanel({ id, handoutId }: { id: string; handoutId?: strin
         {load.data === null && (
           <DeadEnd title={t('exercise.notFound')} hint={t('catalogue.goneHint')} />
         )}
-        {solution === null && (
+        {exercise && solution === null && (
           <EmptyState
             icon="lock-closed"
-            title={t('solution.locked')}
-            hint={t('solution.lockedHint')}
+            title={t(hasSolutionToGive(exercise) ? 'solution.locked' : 'unlock.noSolution')}
+            hint={t(hasSolutionToGive(exercise) ? 'solution.lockedHint' : 'unlock.noSolutionHint')}
             action={{
               label: t('solution.backToExercise'),
               onPress: () => router.dismissTo(exerciseRoute(id, handoutId)),

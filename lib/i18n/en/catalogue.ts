@@ -52,6 +52,7 @@ export const filters = {
   relevance: 'Relevance: at least {{value}} out of 5',
   atLeast: 'At least {{value}} out of 5',
   answerKey: 'Solution',
+  apply: 'Show the exercises',
   show_zero: 'No exercise',
   show_one: 'Show {{count}} exercise',
   show_other: 'Show {{count}} exercises',

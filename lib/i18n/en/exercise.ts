@@ -35,7 +35,8 @@ export const solution = {
   showAll: 'Show all',
   next: {
     exercise: 'Next exercise',
-    lesson: 'Next lesson',
+    lesson: 'See the lesson',
+    nextLesson: 'Next lesson',
     handout: 'See the handout',
     home: 'Home',
   },
@@ -49,6 +50,7 @@ export const resources = {
   optional: 'Optional',
   type: { pdf: 'PDF', link: 'Link', video: 'Video' },
   unavailable: 'Resource unavailable',
+  openAnyway: 'Open anyway',
 };
 
 export const report = {

@@ -52,6 +52,7 @@ export const filters = {
   relevance: 'Pertinence : au moins {{value}} sur 5',
   atLeast: 'Au moins {{value}} sur 5',
   answerKey: 'Corrigé',
+  apply: 'Voir les exercices',
   show_zero: 'Aucun exercice',
   show_one: 'Voir {{count}} exercice',
   show_other: 'Voir {{count}} exercices',

@@ -35,7 +35,8 @@ export const solution = {
   showAll: 'Tout afficher',
   next: {
     exercise: 'Exercice suivant',
-    lesson: 'Leçon suivante',
+    lesson: 'Voir la leçon',
+    nextLesson: 'Leçon suivante',
     handout: 'Voir la fiche',
     home: 'Accueil',
   },
@@ -49,6 +50,7 @@ export const resources = {
   optional: 'Facultatif',
   type: { pdf: 'PDF', link: 'Lien', video: 'Vidéo' },
   unavailable: 'Ressource indisponible',
+  openAnyway: 'Ouvrir quand même',
 };
 
 export const report = {
