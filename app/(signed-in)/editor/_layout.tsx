@@ -1,0 +1,1 @@
+export { EditorGate as default } from '@/components/panels/editor/EditorGate';

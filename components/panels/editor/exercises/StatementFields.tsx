@@ -1,0 +1,75 @@
+import { FormSelect } from '@/components/domain/forms/FormSelect';
+import { FormText } from '@/components/domain/forms/FormText';
+import { MarkupField } from '@/components/panels/editor/forms/MarkupField';
+import { MarkupFindings } from '@/components/panels/editor/forms/MarkupFindings';
+import { optionsOf } from '@/components/panels/editor/forms/options';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { Text } from '@/components/ui/Text';
+import { LIMITS } from '@/core/limits';
+import { COMPLEXITIES } from '@/core/schemas/exercise';
+import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
+
+import type { ExerciseReports } from './ExercisePreview';
+import { type ExerciseFieldsProps, PlaceFields } from './PlaceFields';
+
+const { min, max } = LIMITS.relevance;
+const RELEVANCES = Array.from({ length: max - min + 1 }, (_, step) => min + step);
+
+export function StatementFields(props: ExerciseFieldsProps & { reports: ExerciseReports }) {
+  const { form, reports, readOnly } = props;
+  const t = useEditorTexts();
+  const text = { control: form.control, readOnly };
+  const choice = { control: form.control, disabled: readOnly };
+  return (
+    <>
+      <PlaceFields form={form} readOnly={readOnly} />
+      <FormText
+        {...text}
+        name="title"
+        label={t('editor:fields.title')}
+        limit={LIMITS.titleLength}
+      />
+      <MarkupField
+        {...text}
+        name="statement"
+        label={t('exercise.statement')}
+        labelHidden
+        placeholder={t('editor:fields.statementPlaceholder')}
+        report={reports.statement}
+      />
+      <FormText
+        {...text}
+        name="instructions"
+        label={t('exercise.instructions')}
+        placeholder={t('editor:fields.instructionsPlaceholder')}
+        multiline
+      />
+      {form.values.instructions.trim() !== '' && <MarkupFindings report={reports.instructions} />}
+      <FieldRow>
+        <FormSelect
+          {...choice}
+          name="complexity"
+          label={t('filters.complexity')}
+          options={optionsOf(COMPLEXITIES, (each) => t(`school.complexity.${each}`))}
+        />
+        <FormSelect
+          {...choice}
+          name="relevance"
+          label={t('editor:fields.relevance')}
+          options={optionsOf(RELEVANCES, (value) => t('editor:fields.outOf', { value }))}
+        />
+        <FormText
+          {...text}
+          name="unlockMinutes"
+          label={t('editor:fields.unlockMinutes')}
+          inputMode="numeric"
+          trailing={
+            <Text size="caption" tone="muted" className="pr-3">
+              min
+            </Text>
+          }
+        />
+      </FieldRow>
+    </>
+  );
+}

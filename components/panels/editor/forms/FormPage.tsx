@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ConsolePage } from '@/components/panels/editor/shell/ConsolePage';
+import { PageBody } from '@/components/panels/editor/shell/PageBody';
+import { useLayout } from '@/components/panels/editor/shell/useLayout';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { DraftState } from '@/hooks/editor/useDraftForm';
+import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
+import type { Lock } from '@/hooks/editor/useLock';
+import type { Opened } from '@/hooks/editor/useOpened';
+import { type ContentKind, sectionRoute } from '@/lib/editor/routes';
+
+import { FormEnd } from './FormEnd';
+import { NewerVersion } from './NewerVersion';
+
+interface Props {
+  kind: ContentKind;
+  opened: Opened<unknown>;
+  forms: DraftState[];
+  lock: Lock | undefined;
+  /** Left out when nothing on the page can be changed. */
+  save?: { run(): void; busy: boolean };
+  /** Beside the save button. */
+  toggle?: ReactNode;
+  back?: string;
+  /** The student's view of what is typed. */
+  preview?: ReactNode;
+  /** The server's version, shown when it is newer than the one typed over. */
+  newer: ReactNode;
+  children: ReactNode;
+}
+
+export function FormPage(props: Props) {
+  const { kind, opened, forms, lock, save, toggle, back, preview, newer, children } = props;
+  const t = useEditorTexts();
+  const { columns } = useLayout();
+  const exists = opened.stored !== null;
+  const outdated = forms.filter((form) => form.outdated);
+  const restingState = lock ? t('editor:list.readOnly') : t('editor:form.upToDate');
+  const unsaved = forms.some((form) => form.unsaved);
+  const previewTitle = (
+    <Text level={2} size="caption" tone="muted">
+      {t('editor:form.preview')}
+    </Text>
+  );
+
+  return (
+    <ConsolePage
+      title={t(`editor:${kind}.${lock ? 'view' : exists ? 'edit' : 'new'}`)}
+      detail={unsaved ? t('editor:form.unsaved') : exists ? restingState : ''}
+      back={back ?? sectionRoute(`${kind}s`)}
+      actions={
+        save && (
+          <>
+            {toggle}
+            <Button
+              label={t('common.save')}
+              busy={save.busy}
+              onPress={save.run}
+              className="min-w-36 grow"
+            />
+          </>
+        )
+      }
+      aside={
+        preview &&
+        columns && (
+          <View className="gap-3 bg-muted-tint px-4 py-5">
+            {previewTitle}
+            <ScrollView
+              tabIndex={0}
+              className="w-[360px] rounded-sheet bg-background"
+              contentContainerClassName="gap-3 p-4"
+            >
+              {preview}
+            </ScrollView>
+          </View>
+        )
+      }
+      notice={
+        outdated.length > 0 && (
+          <NewerVersion forms={outdated}>
+            {exists ? newer : <Text>{t('failure.not-found')}</Text>}
+          </NewerVersion>
+        )
+      }
+    >
+      <PageBody>
+        {children}
+        {preview && !columns && (
+          <View className="mt-2 gap-3 border-y border-border py-4">
+            {previewTitle}
+            <View className="gap-3 sm:w-[328px]">{preview}</View>
+          </View>
+        )}
+        <FormEnd kind={kind} id={opened.id} forms={forms} deletable={exists && !lock} />
+      </PageBody>
+    </ConsolePage>
+  );
+}
