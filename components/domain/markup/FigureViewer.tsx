@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { countAsInFront } from '@/lib/device/foreground';
 
 import { type EnlargedFigure, figurePage } from './figure-page';
 import { MarkupFrame } from './MarkupFrame';
@@ -17,6 +19,8 @@ export function FigureViewer({ figure, onClose }: Props) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const caption = figure.caption || t('markup.figure');
+  // Studying a figure is work on the exercise, so the timer runs on.
+  useEffect(() => countAsInFront(), []);
 
   return (
     <Modal

@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { showToast } from '@/components/ui/toasts';
 import {
   type AppMessage,
   type MarkupBlock,
@@ -11,6 +11,7 @@ import {
   readPageMessage,
 } from '@/core/markup/protocol';
 import { useFigures } from '@/hooks/catalogue/useFigures';
+import { openOutside } from '@/lib/links/open-outside';
 
 import type { EnlargedFigure } from './figure-page';
 import type { FrameHandle } from './frame';
@@ -38,6 +39,7 @@ function usePageContent(blocks: MarkupBlock[]): PageContent {
 
 /** The app's side of the exchange with the markup page. */
 export function useMarkupPage(blocks: MarkupBlock[], onEnlarge: (figure: EnlargedFigure) => void) {
+  const { t } = useTranslation();
   const frame = useRef<FrameHandle>(null);
   const revision = useRef(0);
   // A page that loads again has lost everything, and is told it all again.
@@ -71,13 +73,14 @@ export function useMarkupPage(blocks: MarkupBlock[], onEnlarge: (figure: Enlarge
       if (message?.type === 'ready') setLoads((count) => count + 1);
       if (message?.type === 'resized') setHeight(message.height);
       if (message?.type === 'enlarge') onEnlarge(message);
-      if (message?.type === 'link') void openURL(message.url);
+      if (message?.type === 'link')
+        openOutside(message.url).catch(() => showToast({ message: t('markup.linkFailed') }));
       if (message?.type === 'drawn' && message.revision === revision.current) {
         setHeight(message.height);
         setReports(message.reports);
       }
     },
-    [onEnlarge],
+    [onEnlarge, t],
   );
 
   return { frame, receive, height, reports };

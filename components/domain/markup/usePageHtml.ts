@@ -1,25 +1,34 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { SECOND } from '@/core/time';
+
 import { readPage } from './read-page';
 
-type Page = { html?: string; status: 'unread' | 'reading' | 'read' | 'failed' };
+const RETRY_AFTER = 5 * SECOND;
 
-const usePage = create<Page>(() => ({ status: 'unread' }));
+const usePage = create<{ html?: string; failures: number }>(() => ({ failures: 0 }));
+
+let reading: Promise<void> | undefined;
 
 function load(): void {
-  const { status } = usePage.getState();
-  if (status === 'reading' || status === 'read') return;
-  usePage.setState({ status: 'reading' });
-  readPage().then(
-    (html) => usePage.setState({ status: 'read', html }),
-    () => usePage.setState({ status: 'failed' }),
+  reading ??= readPage().then(
+    (html) => usePage.setState({ html, failures: 0 }),
+    () => {
+      reading = undefined;
+      usePage.setState(({ failures }) => ({ failures: failures + 1 }));
+    },
   );
 }
 
 /** The markup page, read once for all screens: in a browser, the next one then opens offline. */
 export function usePageHtml() {
-  const { html, status } = usePage();
+  const { html, failures } = usePage();
   useEffect(load, []);
-  return { html, hasFailed: status === 'failed', retry: load };
+  useEffect(() => {
+    if (failures === 0) return;
+    const nextTry = setTimeout(load, RETRY_AFTER);
+    return () => clearTimeout(nextTry);
+  }, [failures]);
+  return { html, hasFailed: failures > 0, retry: load };
 }

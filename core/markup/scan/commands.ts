@@ -12,7 +12,7 @@ const SIGNS = { ...TEXT_SIGNS, ...named('ldots dots', '…'), ...named('degres d
 /** Commands that LaTeX users write with no dollars around them, and their number of arguments. */
 const SELF_STANDING = {
   ...named('Oij Oijk Ouv OIJ ieme eme ier iere textcelsius', 0),
-  ...named('np numprint nombre num unit si ang ce pu up textsuperscript ensuremath', 1),
+  ...named('np numprint nombre num unit si ang ce ch pu up textsuperscript ensuremath', 1),
   ...named('qty SI numrange', 2),
   ...named('qtyrange SIrange', 3),
 };

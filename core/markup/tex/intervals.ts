@@ -19,6 +19,11 @@ export function faceBrackets(atoms: string[]): string[] {
       return bars % 2 === 1 && /^[-+]$/.test(atoms[index + 1] ?? '') ? '\\mathopen{|}' : atom;
     }
 
+    // Alone between two brackets, 0,1 is the two ends of an interval.
+    const isBracketed =
+      BRACKET.test(atoms[index - 1] ?? '') && BRACKET.test(atoms[index + 1] ?? '');
+    if (isBracketed && innermost?.separatorAt === index) return atom.replace('{,}', ',');
+
     const bracket = BRACKET.exec(atom)?.[1];
     if (!bracket) return atom;
     const endsInterval =

@@ -57,7 +57,8 @@ export class Macros {
         expanded.push(node);
       } else {
         argumentsToUnit = UNIT_ARGUMENT[node] ?? argumentsToUnit;
-        const macro = this.own.get(node) ?? BUILT_IN.get(node);
+        const name = BUILT_IN.has(`${node}*`) && cursor.accept('*') ? `${node}*` : node;
+        const macro = this.own.get(name) ?? BUILT_IN.get(name);
         if (macro) cursor.putBack(this.call(node, macro, cursor));
         else expanded.push(node);
       }
@@ -66,7 +67,10 @@ export class Macros {
   }
 
   private call(name: string, macro: Macro, cursor: TexCursor): TexNode[] {
-    if (macro.arity > 0) cursor.accept('*');
+    // Packages give these forms meanings of their own, and guessing would draw something else.
+    if (macro.arity > 0 && !macro.fallback && (cursor.accept('*') || cursor.accept('['))) {
+      throw new NotationError(`${name} ne prend ici ni * ni […] : écris ${name}{…}.`, name);
+    }
     const values = Array.from({ length: macro.arity }, (_, index) =>
       index === 0 && macro.fallback ? (cursor.option() ?? macro.fallback) : cursor.argument(name),
     );

@@ -6,6 +6,7 @@ export const markup = {
   figureLoading: 'Loading the figure…',
   figureOffline: 'This figure needs a connection.',
   figureMissing: 'Figure unavailable.',
+  linkFailed: 'This link could not be opened.',
   question: 'Question',
   unavailable: 'The text could not be shown. Check your connection.',
   retry: 'Try again',

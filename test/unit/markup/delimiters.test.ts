@@ -1,6 +1,6 @@
 import { renderMarkup } from '@/core/markup/render';
 
-import { clean, count, expectDrawnAs, tex, visibleText } from './reading';
+import { clean, expectDrawnAs, tex, visibleText } from './reading';
 
 test.each(['$x$', '$ x $', tex`\(x\)`, 'a$x$b', '($x$)'])('%s is one inline formula', (source) => {
   expectDrawnAs(source, 'x');

@@ -26,6 +26,7 @@ drawn('brackets face the French way', [
   [tex`[0;1[\cup]-2,5;3]`, tex`[0\,;1\mathclose{[}\cup\mathopen{]}-2{,}5\,;3]`],
   [tex`\left]-1~;~2\right[`, tex`\left]-1~;~2\right[`],
   ['[x]-1', '[x]-1'],
+  ['[0,1]', '[0,1]'],
   [tex`\sqrt[3]{8}-1`, tex`\sqrt[3]{8}-1`],
   ['|-3|-|x|', tex`\mathopen{|}-3|-|x|`],
 ]);
@@ -41,7 +42,10 @@ drawn('a script needs no braces', [
   ['10^-3', '10^{-3}'],
 ]);
 
+drawn('a short bracket never breaks', [['2+(a-b)', tex`2+(a-\nobreak b)`]]);
+
 drawn('mhchem', [
+  [tex`\ch{H2O}+\ch{x}`, tex`\ce{H2O}+\ch{x}`],
   [tex`\ce{2H2 + O2 -> 2H2O}`, tex`\ce{2H2 + O2 -> 2H2O}`],
   [tex`\ce{^{14}_{6}C}`, tex`\ce{^{14}_{6}C}`],
   [tex`\ce{SO₄²⁻}`, tex`\ce{SO_{4}^{2-}}`],
@@ -51,6 +55,7 @@ drawn('French macros', [
   [tex`\e`, tex`{\mathrm{e}}`],
   [tex`\vect{AB}`, tex`{\overrightarrow{AB}}`],
   [tex`\vv{AB}`, tex`{\overrightarrow{AB}}`],
+  [tex`\vv*{u}{1}`, tex`{\overrightarrow{u}}_{1}`],
   [tex`\vectt{AB}`, tex`{\overrightarrow{\mathrm{AB}}}`],
   [tex`\vvt{AB}`, tex`{\overrightarrow{\mathrm{AB}}}`],
   [tex`\C\D\Q`, tex`{\mathbb{C}}{\mathbb{D}}{\mathbb{Q}}`],

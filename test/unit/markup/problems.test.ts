@@ -18,6 +18,7 @@ test.each([
   [tex`$\begin{cases}x\end{array}$`, /se terminer par \\end\{cases\}/],
   [tex`$\begin{array}{q}x\end{array}$`, /l, c ou r/],
   [tex`$\qty{3}{\furlong}$`, /\\furlong inconnue/],
+  [tex`$\dv[2]{x}{t}$`, /ni \* ni \[…\]/],
   [tex`\item`, /1\), a\) ou un tiret/],
   [tex`\textbf{gras}`, /\*\*texte\*\*/],
   [tex`\frac{1}{2}`, /entre deux \$/],
