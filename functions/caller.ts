@@ -7,6 +7,9 @@ import { parseDocument } from './documents';
 
 export type Role = User['role'];
 
+/** Twice the default: a burst of one user's calls all want the same quota. */
+const ATTEMPTS = 10;
+
 /** The profile, if it may act in this role. An editor may do all that a student may. */
 export function admittedUser(profile: DocumentSnapshot, role: Role): User {
   const user = parseDocument(userSchema, profile);
@@ -25,7 +28,9 @@ export function transactAs<T>(
   { uid, role }: { uid: string; role: Role },
   work: (transaction: Transaction, user: User) => Promise<T>,
 ): Promise<T> {
-  return db.runTransaction(async (transaction) =>
-    work(transaction, admittedUser(await transaction.get(db.doc(`users/${uid}`)), role)),
+  return db.runTransaction(
+    async (transaction) =>
+      work(transaction, admittedUser(await transaction.get(db.doc(`users/${uid}`)), role)),
+    { maxAttempts: ATTEMPTS },
   );
 }

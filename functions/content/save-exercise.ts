@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { CallableOutput } from '@/core/callables';
+import { titleKeysOf } from '@/core/editor/title-keys';
 import { Failure, refusal } from '@/core/failure';
 import {
   complexityRankOf,
@@ -61,20 +62,18 @@ export async function saveExercise(
     const version = baseVersion + 1;
     const voidsVerdict =
       stored?.answerKeyStatus === 'verified' && stored.statement !== written.statement;
-    transaction.set(
-      reference,
-      {
-        ...(!stored && { ...UNTOUCHED, ownerUid: editorUid, createdAt: now }),
-        ...(voidsVerdict && { answerKeyStatus: 'pending' }),
-        ...written,
-        subjectId: lesson.subjectId,
-        grade: lesson.grade,
-        complexityRank: complexityRankOf(written.complexity),
-        version,
-        updatedAt: now,
-      },
-      { merge: true },
-    );
+    const fields = {
+      ...(!stored && { ...UNTOUCHED, ownerUid: editorUid, createdAt: now }),
+      ...(voidsVerdict && { answerKeyStatus: 'pending' }),
+      ...written,
+      subjectId: lesson.subjectId,
+      grade: lesson.grade,
+      complexityRank: complexityRankOf(written.complexity),
+      titleKeys: titleKeysOf(written.title),
+      version,
+      updatedAt: now,
+    };
+    transaction.set(reference, fields, { mergeFields: Object.keys(fields) });
     if (voidsVerdict) {
       transaction.update(db.doc(`solutions/${id}`), {
         ...solutionStatusFields('pending', editorUid),

@@ -10,19 +10,20 @@ import { readMobileNumber } from '@/core/phone/mobile-number';
 import { instantSchema } from '@/core/schemas/fields';
 import { MINUTE } from '@/core/time';
 
-const { digits, minutesValid, tries } = LIMITS.phoneCode;
+const { digits, minutesValid } = LIMITS.phoneCode;
 const HASH_BYTES = 32;
 
 const challengeSchema = z.object({
   salt: z.string(),
   hash: z.string(),
-  triesLeft: z.int(),
   expiresAt: instantSchema,
 });
+export type Challenge = z.infer<typeof challengeSchema>;
 
 /** `phoneCodes/{sha256 of the number}`. The challenge goes once its code has been used. */
 export const phoneCodeSchema = z.object({
-  challenge: challengeSchema.nullable(),
+  challenge: challengeSchema.nullish(),
+  guesses: z.int().default(0),
   sentAt: z.array(instantSchema),
 });
 
@@ -45,13 +46,12 @@ export async function drawCode() {
   const challenge = {
     salt,
     hash: (await slowHash(code, salt, HASH_BYTES)).toString('base64'),
-    triesLeft: tries,
     expiresAt: Timestamp.fromMillis(Date.now() + minutesValid * MINUTE),
   };
   return { code, challenge };
 }
 
-export async function answers(code: string, challenge: z.infer<typeof challengeSchema>) {
+export async function answers(code: string, challenge: Challenge) {
   const given = await slowHash(code, challenge.salt, HASH_BYTES);
   return timingSafeEqual(given, Buffer.from(challenge.hash, 'base64'));
 }

@@ -1,16 +1,26 @@
 import { getAuth } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
+import { type DocumentReference, FieldValue } from 'firebase-admin/firestore';
 
 import { refusal } from '@/core/failure';
+import { LIMITS } from '@/core/limits';
 import { findAccount } from '@/functions/account/sign-in-account';
 import { publicCallable } from '@/functions/callable';
-import { parseDocument } from '@/functions/documents';
+import { ifDocumentGone, readAsLeftBy } from '@/functions/documents';
 
-import { answers, phoneCodeOf, phoneCodeSchema, requireMobileNumber } from './phone-code';
+import {
+  answers,
+  type Challenge,
+  phoneCodeOf,
+  phoneCodeSchema,
+  requireMobileNumber,
+} from './phone-code';
 
 export const verifyPhoneCode = publicCallable('verifyPhoneCode', async (input, { db }) => {
   const phoneNumber = requireMobileNumber(input.phoneNumber).number;
-  if (!(await spendTry(db, phoneNumber, input.code))) throw refusal('code-wrong');
+  const reference = phoneCodeOf(db, phoneNumber);
+  const challenge = await spendTry(reference);
+  if (!(await answers(input.code, challenge))) throw refusal('code-wrong');
+  await spendCode(reference, challenge);
 
   const auth = getAuth();
   const account = (await findAccount({ phoneNumber })) ?? (await auth.createUser({ phoneNumber }));
@@ -18,19 +28,23 @@ export const verifyPhoneCode = publicCallable('verifyPhoneCode', async (input, {
   return { token: await auth.createCustomToken(account.uid) };
 });
 
-/** A wrong code is returned, not thrown, since throwing would undo the count of tries. */
-function spendTry(db: Firestore, phoneNumber: string, code: string): Promise<boolean> {
-  const reference = phoneCodeOf(db, phoneNumber);
-  return db.runTransaction(async (transaction) => {
-    const challenge = parseDocument(phoneCodeSchema, await transaction.get(reference))?.challenge;
-    if (!challenge || challenge.triesLeft <= 0 || challenge.expiresAt <= Date.now()) {
-      throw refusal('code-expired');
-    }
-    const isRight = await answers(code, challenge);
-    transaction.update(
-      reference,
-      isRight ? { challenge: null } : { 'challenge.triesLeft': challenge.triesLeft - 1 },
-    );
-    return isRight;
+/** Counts the guess before it is weighed, and returns what it must answer. */
+async function spendTry(reference: DocumentReference): Promise<Challenge> {
+  const counted = await reference
+    .update({ guesses: FieldValue.increment(1) })
+    .catch(ifDocumentGone(refusal('code-expired')));
+  const stored = await readAsLeftBy(counted, reference);
+  const { challenge, guesses } = phoneCodeSchema.parse(stored.data());
+  if (!challenge || guesses > LIMITS.phoneCode.tries || challenge.expiresAt <= Date.now()) {
+    throw refusal('code-expired');
+  }
+  return challenge;
+}
+
+function spendCode(reference: DocumentReference, answered: Challenge) {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const stored = await transaction.get(reference);
+    if (stored.get('challenge.hash') !== answered.hash) throw refusal('code-expired');
+    transaction.update(reference, { challenge: null });
   });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { titleKeysOf } from '@/core/editor/title-keys';
 import { type Attempt, attemptIdOf } from '@/core/schemas/attempt';
 import { complexityRankOf, type Exercise, type ExerciseInput } from '@/core/schemas/exercise';
 import { type Handout, handoutItemIdOf } from '@/core/schemas/handout';
@@ -83,7 +84,7 @@ type ExerciseParts = { solution?: Partial<Solution>; resources?: ExerciseInput['
 /** Published unless told. With no `lessonId` it gets a new lesson; `solution: {}` is a verified one. */
 export async function createExercise(fields: Partial<Exercise> & ExerciseParts = {}) {
   const { id = newId(), lessonId, subjectId, grade, solution, resources = [], ...rest } = fields;
-  const { complexity = 'easy', ownerUid = null } = rest;
+  const { title = 'Nombre dérivé et tangente', complexity = 'easy', ownerUid = null } = rest;
   const lesson = lessonId
     ? ((await readDocument(`lessons/${lessonId}`)) as Lesson)
     : await createLesson({ subjectId, grade, ownerUid });
@@ -93,12 +94,13 @@ export async function createExercise(fields: Partial<Exercise> & ExerciseParts =
     const resourceId = `${id}_${position}`;
     await put(`resources/${resourceId}`, { ...resource, id: resourceId, exerciseId: id, position });
   }
-  const exercise = await put<Exercise>(`exercises/${id}`, {
+  const exercise = await put<Exercise & { titleKeys: object }>(`exercises/${id}`, {
     id,
     lessonId: lesson.id,
     subjectId: lesson.subjectId,
     grade: lesson.grade,
-    title: 'Nombre dérivé et tangente',
+    title,
+    titleKeys: titleKeysOf(title),
     statement: 'Soit $f(x) = x^2$. Calcule le nombre dérivé de $f$ en $3$.',
     instructions: 'Justifie chaque étape.',
     complexity,
