@@ -31,7 +31,7 @@ export function storageOf(disk: BudgetedDisk, owner: string) {
       writeMany,
       read: async <T>(name: string, schema: ZodType<T>) => (await readMany([name], schema))[0],
       write: (name: string, value: unknown) => writeMany([[name, value]]),
-      remove: (name: string) => disk.remove([key(name)]),
+      remove: (name: string) => disk.remove(key(name)),
 
       /** The entries whose names start so, by the rest of their names. */
       async readAll<T>(prefix: string, schema: ZodType<T>): Promise<Record<string, T>> {
