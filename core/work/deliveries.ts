@@ -52,7 +52,9 @@ const seconds: Plan = ({ outbox, server }, exerciseId, entry) => {
 const unlock: Plan = (parts, exerciseId, entry) => {
   const { outbox, server, clock } = parts;
   const work = outbox.store.getState();
-  const earned = secondsWorked(work, exerciseId) >= (entry.unlockSeconds ?? Infinity);
+  if (entry.unlockSeconds === undefined) return [];
+  const earned =
+    work.attempts[exerciseId]?.unlockedAt || secondsWorked(work, exerciseId) >= entry.unlockSeconds;
   const tooSoon = clock.elapsed() < (work.askAgainAt[exerciseId] ?? 0);
   if (!earned || tooSoon || hasUnsentSeconds(entry)) return [];
 
@@ -71,6 +73,8 @@ const unlock: Plan = (parts, exerciseId, entry) => {
       outbox.store.setState(({ askAgainAt }) => ({
         askAgainAt: { ...askAgainAt, [exerciseId]: at },
       }));
+      // The wait is the allowance's, or else the server lacks seconds that it once refused.
+      outbox.change(exerciseId, () => ({ sentSeconds: 0 }));
     }
     return 'later';
   }
@@ -120,4 +124,11 @@ const shares: Plan = (parts, exerciseId, entry) =>
   }));
 
 /** The requests that an entry calls for, most awaited first. Each is safe to repeat. */
-export const DELIVERY_PLANS = [seconds, unlock, view, mark('done'), mark('liked'), shares];
+export const DELIVERY_PLANS = {
+  seconds,
+  unlock,
+  view,
+  done: mark('done'),
+  liked: mark('liked'),
+  shares,
+};

@@ -1,12 +1,14 @@
-import { asFailure, type Failure, isFinal } from '@/core/failure';
-import { MINUTE, SECOND } from '@/core/time';
+import { asFailure, Failure, isFinal } from '@/core/failure';
+import { MINUTE } from '@/core/time';
 
-import { DELIVERY_PLANS, type DeliveryParts } from './deliveries';
-
-const RETRY_DELAY = { first: 2 * SECOND, longest: 30 * SECOND };
+import { createRests, nextDelay } from './back-off';
+import { type Delivery, DELIVERY_PLANS, type DeliveryParts } from './deliveries';
 
 /** A write can commit after a later one was read. */
 const READ_OVERLAP = MINUTE;
+const READ = 'read';
+
+type Service = 'firestore' | 'functions';
 
 interface SyncParts extends DeliveryParts {
   /** The server refused something for good, and it has left the outbox. */
@@ -18,20 +20,28 @@ export type Sync = ReturnType<typeof createSync>;
 /** Keeps the outbox and the server in step: one request at a time, again later if need be. */
 export function createSync(parts: SyncParts) {
   const { outbox, server, clock } = parts;
+  const rests = createRests(clock);
+  /** In this run. Without Firestore nothing more is tried; without the functions, seconds go. */
+  const unanswered = new Set<Service>();
   let running: Promise<void> | undefined;
-  let passWanted = false;
-  let readWanted = false;
-  let failed = false;
-  let stopped = false;
+  let idsToTry: string[] = [];
   let firstId = '';
-  let retryDelay = RETRY_DELAY.first;
+  let readWanted = false;
+  let stopped = false;
+  let retryDelay = 0;
   let cancelWakeUp = () => {};
 
-  /** Ends the pass where every other request would fail too; else lets the others go. */
-  function postpone(error: unknown): void {
-    failed = true;
-    const { kind } = asFailure(error);
-    if (kind === 'unreachable' || kind === 'signed-out') throw error;
+  async function tryIfDue(name: string, service: Service, request: () => Promise<void>) {
+    if (stopped || unanswered.has('firestore') || unanswered.has(service)) return;
+    if (rests.holds(name)) return;
+    try {
+      await request();
+      rests.forget(name);
+    } catch (error) {
+      const failure = asFailure(error).kind;
+      if (failure === 'unreachable' || failure === 'signed-out') unanswered.add(service);
+      else rests.begin(name);
+    }
   }
 
   async function readChanges(): Promise<void> {
@@ -41,49 +51,51 @@ export function createSync(parts: SyncParts) {
     await outbox.learnAttempts(changed, latest);
   }
 
-  async function deliver(exerciseId: string): Promise<void> {
-    for (const plan of DELIVERY_PLANS) {
-      const entry = outbox.store.getState().entries[exerciseId];
-      if (!entry || stopped) return;
-      for (const { send, clear } of plan(parts, exerciseId, entry)) {
-        try {
-          if ((await send()) !== 'later') outbox.change(exerciseId, clear);
-        } catch (error) {
-          const failure = asFailure(error);
-          if (isFinal(failure)) {
-            outbox.change(exerciseId, clear);
-            parts.onRefused(exerciseId, failure);
-          } else postpone(failure);
-        }
-      }
+  async function deliver(exerciseId: string, { send, clear }: Delivery): Promise<void> {
+    const outcome = await send().catch(asFailure);
+    // The account may have been opened again since, with a newer entry than this one.
+    if (stopped || outcome === 'later') return;
+    const failed = outcome instanceof Failure;
+    if (failed && !isFinal(outcome)) throw outcome;
+    outbox.change(exerciseId, clear);
+    if (failed) parts.onRefused(exerciseId, outcome);
+  }
+
+  async function deliverEntry(exerciseId: string): Promise<void> {
+    for (const [kind, plan] of Object.entries(DELIVERY_PLANS)) {
+      const service = kind === 'seconds' ? 'firestore' : 'functions';
+      await tryIfDue(`${kind} ${exerciseId}`, service, async () => {
+        const entry = outbox.store.getState().entries[exerciseId];
+        if (!entry) return;
+        for (const delivery of plan(parts, exerciseId, entry)) await deliver(exerciseId, delivery);
+      });
     }
   }
 
-  async function pass(): Promise<void> {
-    if (readWanted) await readChanges().catch(postpone);
-    const ids = new Set([firstId, ...Object.keys(outbox.store.getState().entries)]);
-    for (const id of ids) await deliver(id);
-  }
-
-  function planWakeUp(passStartedAt: number): void {
-    const delays = Object.values(outbox.store.getState().askAgainAt)
-      .filter((at) => at > passStartedAt)
+  function planWakeUp(runStartedAt: number): void {
+    const delays = [...Object.values(outbox.store.getState().askAgainAt), ...rests.ends()]
+      .filter((at) => at > runStartedAt)
       .map((at) => Math.max(0, at - clock.elapsed()));
-    if (failed || readWanted) delays.push(retryDelay);
-    retryDelay = failed ? Math.min(retryDelay * 2, RETRY_DELAY.longest) : RETRY_DELAY.first;
+    if (retryDelay > 0) delays.push(retryDelay);
     cancelWakeUp();
     if (delays.length > 0 && !stopped) cancelWakeUp = clock.after(Math.min(...delays), send);
   }
 
   async function run(): Promise<void> {
-    let startedAt: number;
+    const startedAt = clock.elapsed();
+    unanswered.clear();
     do {
-      passWanted = failed = false;
-      startedAt = clock.elapsed();
-      await pass().catch(() => (failed = true));
-    } while (passWanted && !failed && !stopped);
+      if (readWanted) await tryIfDue(READ, 'firestore', readChanges);
+      await deliverEntry(idsToTry.shift() ?? firstId);
+    } while (idsToTry.length > 0 && !unanswered.has('firestore'));
     running = undefined;
-    if (outbox.store.getState().retrying !== failed) outbox.store.setState({ retrying: failed });
+
+    // The read also finds out whether the network is back.
+    readWanted ||= unanswered.size > 0;
+    const toRetry = unanswered.size > 0 || (readWanted && !rests.holds(READ));
+    retryDelay = toRetry ? nextDelay(retryDelay, 'offline') : 0;
+    const retrying = unanswered.size > 0 || rests.ends().length > 0;
+    if (outbox.store.getState().retrying !== retrying) outbox.store.setState({ retrying });
     planWakeUp(startedAt);
   }
 
@@ -91,23 +103,27 @@ export function createSync(parts: SyncParts) {
   async function send(openExerciseId = firstId): Promise<void> {
     if (stopped) return;
     firstId = openExerciseId;
-    passWanted = true;
+    idsToTry = [...new Set([firstId, ...Object.keys(outbox.store.getState().entries)])];
     await (running ??= run());
   }
 
   return {
     send,
 
-    /** Reads what other phones have changed, then sends. */
+    /** Reads what other phones have changed, then sends, with no wait for what failed before. */
     refresh(): Promise<void> {
       readWanted = true;
+      retryDelay = 0;
+      rests.forgetAll();
       return send();
     },
 
     /** Tries the server until it answers: a phone out of data credit gives no other sign. */
     watchForReturn(): void {
       readWanted = true;
-      if (!running) planWakeUp(clock.elapsed());
+      if (running) return;
+      retryDelay = nextDelay(retryDelay, 'offline');
+      planWakeUp(clock.elapsed());
     },
 
     stop(): void {
