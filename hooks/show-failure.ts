@@ -6,13 +6,13 @@ import { reportCrash } from '@/lib/crash-reports/crash-reports';
 import { failureMessage } from '@/lib/i18n/messages';
 
 /** The one place where a failure becomes a toast. Returns the way to take it down. */
-export function showFailure(error: unknown, retry: () => void): () => void {
+export function showFailure(error: unknown, retry?: () => void): () => void {
   // A request has already reported its own.
   if (!(error instanceof Failure)) reportCrash(error);
   const failure = asFailure(error);
   const worthRetrying = !isFinal(failure) || failure.reason === 'wrong-password';
   return showToast({
     message: failureMessage(failure),
-    action: worthRetrying ? { label: t('common.retry'), onPress: retry } : undefined,
+    action: retry && worthRetrying ? { label: t('common.retry'), onPress: retry } : undefined,
   });
 }

@@ -8,10 +8,17 @@ import { showFailure } from './show-failure';
  */
 export function useAction<Args extends unknown[]>(act: (...args: Args) => Promise<unknown>) {
   const [busy, setBusy] = useState(false);
-  const latest = useRef({ act, running: false, hideFailure: () => {} });
+  const latest = useRef({ act, running: false, onScreen: true, hideFailure: () => {} });
   useEffect(() => void (latest.current.act = act));
   // A retry must not outlive its screen, or it could run for the next student.
-  useEffect(() => () => latest.current.hideFailure(), []);
+  useEffect(() => {
+    const action = latest.current;
+    action.onScreen = true;
+    return () => {
+      action.onScreen = false;
+      action.hideFailure();
+    };
+  }, []);
 
   async function run(...args: Args): Promise<void> {
     const action = latest.current;
@@ -22,7 +29,10 @@ export function useAction<Args extends unknown[]>(act: (...args: Args) => Promis
     try {
       await action.act(...args);
     } catch (error) {
-      action.hideFailure = showFailure(error, () => void run(...args));
+      action.hideFailure = showFailure(
+        error,
+        action.onScreen ? () => void run(...args) : undefined,
+      );
     } finally {
       action.running = false;
       setBusy(false);

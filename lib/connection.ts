@@ -6,12 +6,23 @@ import { MINUTE, SECOND } from '@/core/time';
 /** What the latest requests say of the network. A phone can be "connected" and reach nothing. */
 export const connection = createStore(() => ({ offline: false, slowRequests: 0 }));
 
+const latestRequest = createStore(() => ({ answered: true }));
+let functionsMissedAt = -Infinity;
+
+/** Functions that keep failing while the rest answers say nothing of the network. */
+export function noteOutcome(answered: boolean, { toFunctions = false } = {}): void {
+  const knownDown = toFunctions && performance.now() - functionsMissedAt < 2 * MINUTE;
+  if (toFunctions) functionsMissedAt = answered ? -Infinity : performance.now();
+  if (answered || !knownDown) connection.setState({ offline: !answered });
+  latestRequest.setState({ answered });
+}
+
 /** Calls back when the phone gets a network again. Returns the way to stop. */
 export function watchNetwork(onConnected: () => void): () => void {
   // Left on, the library's own test would spend the student's data on an outside host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) connection.setState({ offline: true });
+    if (isConnected === false) noteOutcome(false);
     else if (connection.getState().offline) onConnected();
   });
 }
@@ -24,13 +35,17 @@ export function watchServer({ onLost, onBack }: { onLost(): void; onBack(): void
   let recentReturns: number[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const unsubscribe = connection.subscribe((now, before) => {
-    if (now.offline === before.offline) return;
-    clearTimeout(timer);
-    if (now.offline) return onLost();
-    recentReturns = recentReturns.filter((at) => performance.now() - at < 5 * MINUTE);
-    timer = setTimeout(() => onBack(), Math.min(recentReturns.length ** 2, 30) * SECOND);
+  function tellReturn(): void {
     recentReturns.push(performance.now());
+    timer = undefined;
+    onBack();
+  }
+
+  const unsubscribe = latestRequest.subscribe((now, before) => {
+    if (now.answered === before.answered) return;
+    if (!now.answered) return onLost();
+    recentReturns = recentReturns.filter((at) => performance.now() - at < 5 * MINUTE);
+    timer ??= setTimeout(tellReturn, Math.min(recentReturns.length ** 2, 30) * SECOND);
   });
 
   return () => {

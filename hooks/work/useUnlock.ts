@@ -22,11 +22,12 @@ export function useUnlock(exercise: Exercise, onShow: boolean) {
   const serverWait = useSecondsUntil(useWork((work) => work.askAgainAt[id] ?? 0));
   const toClaim = !unlocked && hasSolutionToGive(exercise);
 
+  // Again after each edit of the exercise, which may have ended a claim by taking the solution back.
   useEffect(() => {
     if (!toClaim) return;
     account.outbox.wantSolution(id, unlockSeconds);
     void account.sync.send(id);
-  }, [account, id, toClaim, unlockSeconds]);
+  }, [account, id, toClaim, unlockSeconds, exercise.updatedAt]);
 
   // Unlocked on another phone or since corrected, the solution is there before the tap.
   useLoad(solutionQuery(account, id), unlocked);

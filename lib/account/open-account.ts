@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Failure } from '@/core/failure';
 import type { Grade } from '@/core/schemas/school';
 import { createOutbox } from '@/core/work/outbox';
 import { createSync } from '@/core/work/sync';
@@ -7,12 +8,11 @@ import { deviceClock as clock } from '@/lib/device/clock';
 import { randomId } from '@/lib/device/random-id';
 import { workServerOf } from '@/lib/firebase/attempts';
 import type { Server } from '@/lib/firebase/server';
-import { exerciseKeyOf, keepCounts } from '@/lib/queries/exercise-copies';
+import { exerciseKeyOf, keepCounts, keepExercise } from '@/lib/queries/exercise-copies';
 import { keepSolution } from '@/lib/queries/solutions';
 import { createQueryClient } from '@/lib/queries/stored-query';
 import type { AccountStorage } from '@/lib/storage/account-storage';
 import { outboxStorageOf, restoreWork } from '@/lib/storage/work-storage';
-import type { Failure } from '@/core/failure';
 
 import { openRecents } from './recents';
 
@@ -39,10 +39,11 @@ export async function openAccount(
     outbox,
     clock,
     server: workServerOf(server),
-    onCounts: (id, counts) => keepCounts(sources, id, counts),
+    onCounts: (id, counts) => void keepCounts(sources, id, counts),
     onSolution: (id, solution) => keepSolution(sources, id, solution),
     onOutdated: readAgain,
     onRefused(id, failure) {
+      if (failure.kind === 'not-found') void keepExercise(sources, id, null);
       readAgain(id);
       onRefused(failure);
     },

@@ -1,15 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
 import { asFailure, type Failure } from '@/core/failure';
-import { type Identity, identitySchema } from '@/core/schemas/credentials';
+import type { Identity } from '@/core/schemas/credentials';
 import { type ProfileInput, type User, userSchema } from '@/core/schemas/user';
 import type { Firebase } from '@/lib/firebase/open-firebase';
 import { fetchProfile, updateProfile } from '@/lib/firebase/profile';
 import { serverFor } from '@/lib/firebase/server';
-import { endSignIn, watchIdentity } from '@/lib/firebase/sign-in';
 import { storageOf } from '@/lib/storage/account-storage';
 import type { BudgetedDisk } from '@/lib/storage/budgeted-disk';
 
+import { followIdentity } from './identity';
 import { type Account, openAccount } from './open-account';
 import { stayCurrent } from './stay-current';
 
@@ -25,26 +25,34 @@ export type SessionState =
   | { status: 'signed-out'; byChoice: boolean }
   | SignedIn;
 
+/** What the student is to be told, wherever they are. */
+interface Notices {
+  onWithdrawn(): void;
+  onSignedOut(byChoice: boolean): void;
+}
+
 export type Session = ReturnType<typeof createSession>;
 
 /** Who is using the app. It opens from what the phone stored; only Auth signs anyone out. */
-export function createSession(firebase: Firebase, disk: BudgetedDisk, onWithdrawn: () => void) {
+export function createSession(firebase: Firebase, disk: BudgetedDisk, notices: Notices) {
   const store = createStore<SessionState>(() => ({ status: 'starting' }));
-  const phone = storageOf(disk, 'phone').kept;
+  const signIn = followIdentity(firebase, disk, enter);
   let identity: Identity | null | undefined;
   let current: { identity: Identity; account: Account } | undefined;
-  let leavingByChoice = false;
   let stopSyncing = () => {};
 
-  async function enter(next: Identity | null): Promise<void> {
-    if (next && next.uid === identity?.uid) return;
-    identity = next;
-    current = undefined;
+  function close(): void {
+    identity = current = undefined;
     stopSyncing();
-    void phone.write('identity', next);
-    if (!next) return store.setState({ status: 'signed-out', byChoice: leavingByChoice }, true);
+  }
 
-    leavingByChoice = false;
+  async function enter(next: Identity | null, byChoice: boolean): Promise<void> {
+    if (identity !== undefined && next?.uid === identity?.uid) return;
+    if (identity && !next) notices.onSignedOut(byChoice);
+    close();
+    identity = next;
+    if (!next) return store.setState({ status: 'signed-out', byChoice }, true);
+
     const storage = storageOf(disk, next.uid);
     const [account, profile] = await Promise.all([
       openAccount(serverFor(firebase, next.uid), storage, explainRefusal),
@@ -58,7 +66,7 @@ export function createSession(firebase: Firebase, disk: BudgetedDisk, onWithdraw
   }
 
   function explainRefusal({ kind }: Failure): void {
-    if (kind === 'not-found') onWithdrawn();
+    if (kind === 'not-found') notices.onWithdrawn();
     if (kind === 'not-allowed') void refreshProfile();
   }
 
@@ -103,25 +111,21 @@ export function createSession(firebase: Firebase, disk: BudgetedDisk, onWithdraw
     showProfile(owner, known ? { ...known, ...input } : await server.call('createProfile', input));
   }
 
-  function signOut(): Promise<void> {
-    leavingByChoice = true;
-    return endSignIn(firebase);
-  }
-
   /** The account was deleted, from this phone or another. */
   async function eraseAndSignOut(): Promise<void> {
     stopSyncing();
     await current?.account.storage.erase();
-    await signOut();
+    await signIn.signOut();
   }
 
-  /** Returns the way to stop. */
+  /** Returns the way to stop: Android can start the app again in the same runtime. */
   function start(): () => void {
-    void phone.read('identity', identitySchema).then((stored) => {
-      if (stored && identity === undefined) void enter(stored);
-    });
-    return watchIdentity(firebase, (next) => void enter(next));
+    const stopFollowing = signIn.start();
+    return () => {
+      stopFollowing();
+      close();
+    };
   }
 
-  return { store, start, refreshProfile, saveProfile, signOut, eraseAndSignOut };
+  return { store, start, refreshProfile, saveProfile, signOut: signIn.signOut, eraseAndSignOut };
 }

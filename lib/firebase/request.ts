@@ -1,6 +1,6 @@
 import { Failure } from '@/core/failure';
 import { SECOND } from '@/core/time';
-import { connection } from '@/lib/connection';
+import { connection, noteOutcome } from '@/lib/connection';
 import { reportCrash } from '@/lib/crash-reports/crash-reports';
 
 import { toFailure } from './to-failure';
@@ -16,8 +16,12 @@ function countSlowRequests(change: number): void {
  * Every request goes through here: it ends in time, with its result or a `Failure`.
  * The SDK cannot abort, so a write that missed the deadline may still land.
  */
-export async function request<T>(send: () => Promise<T>): Promise<T> {
+export async function request<T>(
+  send: (isGivenUp: () => boolean) => Promise<T>,
+  destination?: { toFunctions: boolean },
+): Promise<T> {
   let slow = false;
+  let ended = false;
   const timers = [
     setTimeout(() => {
       slow = true;
@@ -29,15 +33,16 @@ export async function request<T>(send: () => Promise<T>): Promise<T> {
   });
 
   try {
-    const result = await Promise.race([send(), deadline]);
-    connection.setState({ offline: false });
+    const result = await Promise.race([send(() => ended), deadline]);
+    noteOutcome(true, destination);
     return result;
   } catch (error) {
     const failure = toFailure(error);
-    connection.setState({ offline: failure.kind === 'unreachable' });
+    noteOutcome(failure.kind !== 'unreachable', destination);
     if (failure.kind === 'unexpected') reportCrash(failure.cause);
     throw failure;
   } finally {
+    ended = true;
     timers.forEach(clearTimeout);
     if (slow) countSlowRequests(-1);
   }

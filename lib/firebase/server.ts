@@ -43,9 +43,9 @@ export function serverFor(firebase: Firebase, uid: string): Server {
   }
 
   /** Without this, a token that cannot be refreshed offline would look like a sign-out. */
-  async function refreshToken(): Promise<void> {
+  async function refreshToken(force: boolean): Promise<void> {
     await ownUser()
-      .getIdToken()
+      .getIdToken(force)
       .catch(async (error: unknown) => {
         const { kind, reason } = toFailure(error);
         if (kind !== 'signed-out' && reason !== 'account-disabled') throw error;
@@ -53,18 +53,28 @@ export function serverFor(firebase: Firebase, uid: string): Server {
       });
   }
 
-  function asAccount<T>(send: () => Promise<T>): Promise<T> {
-    return request(async () => {
+  function asAccount<T>(send: () => Promise<T>) {
+    return async function trySending(isGivenUp: () => boolean, newToken = false): Promise<T> {
       await auth.authStateReady();
-      await refreshToken();
+      await refreshToken(newToken);
       ownUser();
-      return send();
-    });
+      // On a silent network Auth can take a minute to start, while requests pile up behind it.
+      if (isGivenUp()) throw new Failure('unreachable');
+      return send().catch((error: unknown) => {
+        // A phone whose clock was set back takes an expired token for a valid one.
+        if (newToken || toFailure(error).kind !== 'signed-out') throw error;
+        return trySending(isGivenUp, true);
+      });
+    };
   }
 
   return {
     uid,
-    call: (name, input) => asAccount(() => callFunction(firebase, name, input)),
-    firestore: (send) => asAccount(() => send(db)),
+    call: (name, input) =>
+      request(
+        asAccount(() => callFunction(firebase, name, input)),
+        { toFunctions: true },
+      ),
+    firestore: (send) => request(asAccount(() => send(db))),
   };
 }

@@ -38,6 +38,16 @@ const KINDS: Record<string, FailureKind> = {
   'functions/not-found': 'not-found',
 };
 
+/** Some outcomes of a call share a code, and only the SDK's message tells them apart. */
+const KINDS_BY_MESSAGE: Record<string, FailureKind> = {
+  // No answer, or one cut short, rather than a crash.
+  'internal [0]': 'unreachable',
+  'Response is not valid JSON object.': 'unreachable',
+  // Said by the host of a function that is not deployed as it should be: no verdict on the request.
+  'not-found [404]': 'unexpected',
+  'permission-denied [403]': 'unexpected',
+};
+
 export function toFailure(cause: unknown): Failure {
   const { data: error } = firebaseErrorSchema.safeParse(cause);
   if (!error) return asFailure(cause);
@@ -45,7 +55,6 @@ export function toFailure(cause: unknown): Failure {
   const reason = error.details?.reason ?? REFUSALS[error.code];
   if (reason) return new Failure('refused', { reason, cause });
 
-  // A crashed function and an unreachable one share a code; only the HTTP status tells them apart.
-  const unanswered = error.code === 'functions/internal' && error.message.endsWith('[0]');
-  return new Failure(unanswered ? 'unreachable' : (KINDS[error.code] ?? 'unexpected'), { cause });
+  const kind = KINDS_BY_MESSAGE[error.message] ?? KINDS[error.code] ?? 'unexpected';
+  return new Failure(kind, { cause });
 }

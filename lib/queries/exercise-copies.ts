@@ -50,8 +50,21 @@ export function keepExercise({ queries, storage }: Sources, id: string, latest: 
   return storage.copy.write(nameOf(id), latest);
 }
 
-export function keepCounts(sources: Sources, id: string, counts: Counts): void {
+const COUNTS = 'counts';
+
+/** The counts as the student's own view, like or mark left them. */
+export async function keepCounts(sources: Sources, id: string, counts: Counts): Promise<void> {
+  sources.queries.setQueryData([COUNTS, id], counts);
   const opened = sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id));
-  const known = findInLists(sources, id) ?? opened;
-  if (known) void keepExercise(sources, id, { ...known, ...counts });
+  const known = findInLists(sources, id) ?? opened ?? (await restoreExercise(sources, id));
+  if (known) await keepExercise(sources, id, { ...known, ...counts });
+}
+
+/** Called before a read, so that its answer cannot undo the counts that overtake it. */
+export function watchCounts({ queries }: Sources): (exercise: Exercise) => Exercise {
+  const before = new Set(queries.getQueriesData({ queryKey: [COUNTS] }).map(([, each]) => each));
+  return (exercise) => {
+    const counts = queries.getQueryData<Counts>([COUNTS, exercise.id]);
+    return before.has(counts) ? exercise : { ...exercise, ...counts };
+  };
 }

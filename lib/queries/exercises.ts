@@ -1,3 +1,4 @@
+import type { Exercise } from '@/core/schemas/exercise';
 import { fetchExercise, fetchExercises, fetchLessonExercises } from '@/lib/firebase/catalogue';
 
 import {
@@ -9,12 +10,25 @@ import {
   restoreExercise,
   restoreExercises,
   restoreList,
+  watchCounts,
 } from './exercise-copies';
 import { queryWithCopy, type Sources } from './stored-query';
 
+export async function readList(sources: Sources, reading: Promise<Exercise[]>) {
+  const withLatestCounts = watchCounts(sources);
+  return (await reading).map(withLatestCounts);
+}
+
+async function readExercise(sources: Sources, id: string) {
+  const withLatestCounts = watchCounts(sources);
+  const exercise = await fetchExercise(sources.server, id);
+  return exercise && withLatestCounts(exercise);
+}
+
 export function lessonExercisesQuery(sources: Sources, lessonId: string) {
   const key = [LISTS, 'lesson', lessonId];
-  return queryWithCopy(key, () => fetchLessonExercises(sources.server, lessonId), {
+  const fetch = () => readList(sources, fetchLessonExercises(sources.server, lessonId));
+  return queryWithCopy(key, fetch, {
     restore: () => restoreList(sources, key.join(':')),
     keep: (exercises) => keepExercises(sources, exercises, key.join(':')),
   });
@@ -23,7 +37,7 @@ export function lessonExercisesQuery(sources: Sources, lessonId: string) {
 /** Those of the ids that are published, in no set order. Offline, those that the phone has. */
 export function chosenExercisesQuery(sources: Sources, ids: string[]) {
   const key = [LISTS, 'chosen', ...[...ids].sort()];
-  return queryWithCopy(key, () => fetchExercises(sources.server, ids), {
+  return queryWithCopy(key, () => readList(sources, fetchExercises(sources.server, ids)), {
     async restore() {
       const stored = (await restoreExercises(sources, ids)).filter((copy) => !!copy);
       return stored.length > 0 ? stored : undefined;
@@ -35,7 +49,7 @@ export function chosenExercisesQuery(sources: Sources, ids: string[]) {
 /** Shown at once from its list. Null if it is not there. */
 export function exerciseQuery(sources: Sources, id: string) {
   return {
-    ...queryWithCopy(exerciseKeyOf(id), () => fetchExercise(sources.server, id), {
+    ...queryWithCopy(exerciseKeyOf(id), () => readExercise(sources, id), {
       restore: () => restoreExercise(sources, id),
       keep: (exercise) => keepExercise(sources, id, exercise),
     }),

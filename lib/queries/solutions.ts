@@ -1,26 +1,33 @@
 import { asFailure } from '@/core/failure';
 import { type EarnedSolution, earnedSolutionSchema } from '@/core/schemas/solution';
 
-import { type Sources, storedQuery } from './stored-query';
+import { queryWithCopy, type Sources } from './stored-query';
 
-const storedSchema = earnedSolutionSchema.nullable();
+const keyOf = (exerciseId: string) => ['solution', exerciseId];
+const nameOf = (exerciseId: string) => `solution:${exerciseId}`;
 
-/** Null while the server has none to give. */
-export function solutionQuery({ storage, server, queries }: Sources, exerciseId: string) {
-  const key = ['solution', exerciseId];
-  return storedQuery(storage.earned, key, storedSchema, async () => {
-    const answer = await server.call('unlockSolution', { exerciseId }).catch((error: unknown) => {
-      if (asFailure(error).kind !== 'not-found') throw error;
-    });
-    if (answer?.state === 'unlocked') return answer.solution;
-    // An editor may have taken it back. What was earned stays, without its label.
-    const earned = queries.getQueryData<EarnedSolution | null>(key);
-    return earned ? { ...earned, status: 'pending' as const } : null;
+async function fetchSolution({ server, queries }: Sources, exerciseId: string) {
+  const answer = await server.call('unlockSolution', { exerciseId }).catch((error: unknown) => {
+    if (asFailure(error).kind !== 'not-found') throw error;
+  });
+  if (answer?.state === 'unlocked') return answer.solution;
+  const earned = queries.getQueryData<EarnedSolution | null>(keyOf(exerciseId)) ?? null;
+  // An editor may have taken it back. What was earned stays, without its label.
+  return earned && answer?.state !== 'locked' ? { ...earned, status: 'pending' as const } : earned;
+}
+
+/** Null while the server has none to give, which is not worth storing. */
+export function solutionQuery(sources: Sources, exerciseId: string) {
+  const { earned } = sources.storage;
+  return queryWithCopy(keyOf(exerciseId), () => fetchSolution(sources, exerciseId), {
+    restore: () => earned.read(nameOf(exerciseId), earnedSolutionSchema),
+    async keep(solution) {
+      if (solution) await earned.write(nameOf(exerciseId), solution);
+    },
   });
 }
 
 export function keepSolution(sources: Sources, exerciseId: string, solution: EarnedSolution) {
-  const { queryKey } = solutionQuery(sources, exerciseId);
-  sources.queries.setQueryData(queryKey, solution);
-  return sources.storage.earned.write(queryKey.join(':'), solution);
+  sources.queries.setQueryData(keyOf(exerciseId), solution);
+  return sources.storage.earned.write(nameOf(exerciseId), solution);
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,10 +19,21 @@ export function Pending({ load, height, count = 3 }: Props) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const failure = load.data === undefined ? load.failure : undefined;
-  // A second failure comes back here as `load.failure`.
-  const retry = () => void load.refresh().catch(() => {});
+  // The app's own tries fail quietly: a toast answers only the first one and the student's.
+  const told = useRef(false);
+
+  function retry(): void {
+    told.current = false;
+    // A second failure comes back here as `load.failure`.
+    load.refresh().catch(() => {});
+  }
+
   const tell = useEffectEvent(() => showFailure(failure, retry));
-  useEffect(() => (failure && focused ? tell() : undefined), [failure, focused]);
+  useEffect(() => {
+    if (!failure || !focused || told.current) return;
+    told.current = true;
+    return tell();
+  }, [failure, focused]);
 
   if (load.data !== undefined) return null;
   if (!failure) return <Skeleton label={t('common.loading')} height={height} count={count} />;

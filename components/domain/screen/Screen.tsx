@@ -32,7 +32,12 @@ export function Screen({ title, children, footer, inTabs, needsNetwork }: Props)
   }, [focused, title, i18n.language]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room kept for it is given back.
+      keyboardVerticalOffset={inTabs ? 0 : -insets.bottom}
+      style={{ flex: 1 }}
+    >
       <View
         role="main"
         className="flex-1 bg-background"

@@ -16,11 +16,12 @@ function Detour({ to, comeBack }: { to: '/sign-in' | '/setup'; comeBack: boolean
 /** Lets through only someone who is signed in and has a profile. */
 export function SignedInShell() {
   const session = useSession();
+  const [openedByLink] = useState(session.status === 'signed-out');
   switch (session.status) {
     case 'starting':
       return null;
     case 'signed-out':
-      return <Detour to="/sign-in" comeBack={!session.byChoice} />;
+      return <Detour to="/sign-in" comeBack={openedByLink || !session.byChoice} />;
     case 'needs-profile':
       return <Detour to="/setup" comeBack />;
     case 'reading-profile':

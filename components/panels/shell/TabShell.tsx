@@ -15,7 +15,10 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   return (
-    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <View role="tablist" className="w-full max-w-column flex-row self-center">
         {TABS.map(({ name, icon, title }) => {
           const selected = state.routes[state.index]?.name === name;
