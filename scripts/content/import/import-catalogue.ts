@@ -10,7 +10,7 @@ import type { ImportRun } from './receipt';
 import { readStored } from './stored-exercises';
 
 /** A lesson's exercises go one by one, since each of them writes the lesson's list. */
-const LESSONS_AT_ONCE = 9;
+const LESSONS_AT_ONCE = 30;
 
 type OnProgress = (latest: Outcome[], files: { done: number; total: number }) => void;
 
