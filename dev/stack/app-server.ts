@@ -20,8 +20,13 @@ export async function startAppServer(port: number, lan: boolean) {
   const args = ['start', '--port', String(port), lan ? '--lan' : '--localhost'];
   const program = startProgram('expo', args, {
     cwd: DEV_ROOT,
-    // Under CI, Expo stops watching files.
-    env: { ...EXPO_ENV, CI: undefined },
+    env: {
+      ...EXPO_ENV,
+      // Under CI, Expo stops watching files.
+      CI: undefined,
+      // Metro cannot serve an import() on demand from outside the project root.
+      EXPO_NO_METRO_LAZY: '1',
+    },
     onLine: (line) => ready && !CHATTER.test(line) && console.log(line),
   });
   if (!(await program.nextLine(READY))) throw program.problem('Expo did not start.');
