@@ -23,6 +23,8 @@ export function MarkupFrame({ html, label, onMessage, ref }: FrameProps) {
     <iframe
       ref={iframe}
       title={label}
+      // A closing modal gives the focus back, and takes out of the tab order what has no index.
+      tabIndex={0}
       srcDoc={html}
       sandbox={onMessage ? 'allow-scripts' : ''}
       style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}

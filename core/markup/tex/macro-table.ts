@@ -8,7 +8,8 @@ const each = (names: string, body: (name: string) => string) =>
 /** Mathematics, wherever they are written. Names that share a line share a meaning. */
 const MATH: Record<string, string> = {
   ...each('N Z D Q R C K U', (set) => tex`{\mathbb{${set}}}`),
-  ...each('e i j d', (letter) => tex`{\mathrm{${letter}}}`),
+  ...each('e i j d pH pOH', (name) => tex`{\mathrm{${name}}}`),
+  ...each('pKa pKb pKe', (name) => tex`{\mathrm{p}K_\mathrm{${name.slice(2)}}}`),
   ...each(
     'Card card Arg pgcd ppcm PGCD PPCM Vect Var Cov cov Id Ker mes Mes cotan Arccos Arcsin Arctan Log Re Im',
     (name) => tex`\operatorname{${name}}`,
@@ -95,7 +96,7 @@ const ANY_MODE: Record<string, string> = {
   uline: tex`\underline`,
   ...each('red blue green cyan magenta orange gray black', (name) => tex`\color{${name}}`),
   'boldmath unboldmath centering raggedright raggedleft arraybackslash noindent protect xspace': '',
-  'smallskip medskip bigskip displaybreak allowdisplaybreaks linebreak qedhere': '',
+  'smallskip medskip bigskip displaybreak allowdisplaybreaks linebreak qedhere global': '',
 };
 
 const spread = (table: Record<string, string>, wrap: (body: string) => string) =>

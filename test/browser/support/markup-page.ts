@@ -5,6 +5,9 @@ import { expect, type Page } from '@playwright/test';
 import type { AppMessage, MarkupBlock } from '@/core/markup/protocol';
 import { fromRoot } from '@/scripts/runner/paths';
 
+const SVG = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 4 3"><circle r="2"/></svg>';
+export const SAMPLE_FIGURE = `data:image/svg+xml;base64,${btoa(SVG)}`;
+
 const TEXTS = {
   enlarge: 'Agrandir',
   loading: 'Chargement',

@@ -1,0 +1,28 @@
+import { db } from '@/test/support/admin';
+
+import { checkAccess } from './support/access';
+import { button, markup, startInLesson } from './support/exercise-screen';
+import { expect, test } from './support/fixtures';
+import { SAMPLE_FIGURE } from './support/markup-page';
+
+test('a figure enlarges on a tap, and is still there offline after a restart', async ({
+  page,
+  network,
+}) => {
+  await db.doc('figures/montage').set({ ownerUid: 'editor', dataUri: SAMPLE_FIGURE });
+  const { open } = await startInLesson(page, { statement: '![Montage](figure:montage)' });
+  const figure = markup(page, 'Énoncé').getByRole('button', { name: 'Agrandir la figure' });
+  await open();
+
+  await figure.click();
+  await expect(markup(page, 'Montage').getByRole('img')).toHaveJSProperty(
+    'width',
+    page.viewportSize().width,
+  );
+  await button(page, 'Fermer la figure').click();
+  await checkAccess(page);
+
+  await network.cut();
+  await page.reload();
+  await expect(figure).toBeVisible();
+});
