@@ -2,10 +2,9 @@ import '@expo/metro-runtime';
 import './global.css';
 
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { ServicesProvider } from '@/hooks/ServicesProvider';
+import { AppRoot } from '@/components/panels/shell/AppRoot';
 import { startCrashReports } from '@/lib/crash-reports/crash-reports';
 import { startTranslations } from '@/lib/i18n/translations';
 import type { Services } from '@/lib/services';
@@ -17,10 +16,6 @@ export function start(services: Services): void {
 
   const routes = require.context('./app', true, /\.tsx$/);
   registerRootComponent(function Leerna() {
-    return (
-      <ServicesProvider services={services}>
-        <ExpoRoot context={routes} />
-      </ServicesProvider>
-    );
+    return <AppRoot services={services} routes={routes} />;
   });
 }

@@ -33,9 +33,12 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }) {
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" size="caption" tone="danger">
-          {error}
-        </Text>
+        // A phone ignores `aria-live` on a text.
+        <View role="alert" aria-live="polite" collapsable={false}>
+          <Text size="caption" tone="danger">
+            {error}
+          </Text>
+        </View>
       ) : (
         hint && (
           <Text size="caption" tone="muted">

@@ -8,6 +8,7 @@ import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { type Option, OptionChoice, SelectOption } from './SelectOption';
 import { Text } from './Text';
+import { useListPlacement } from './useListPlacement';
 
 export interface SelectProps<T> extends FieldFrameProps {
   options: Option<T>[];
@@ -29,6 +30,7 @@ export function Select<T extends string | number>(props: SelectProps<T>) {
   const { options, value, onChange, placeholder, disabled, ...frame } = props;
   const dropdown = useRef<IDropdownRef>(null);
   const [open, setOpen] = useState(false);
+  const { field, chooseSide, side, offsets } = useListPlacement();
   const chosen = options.find((option) => option.value === value);
 
   function choose(choice: unknown): void {
@@ -52,7 +54,8 @@ export function Select<T extends string | number>(props: SelectProps<T>) {
               autoScroll={false}
               inverted={false}
               style={{ flex: 1 }}
-              containerStyle={LIST_STYLE}
+              dropdownPosition={side}
+              containerStyle={[LIST_STYLE, offsets]}
               flatListProps={{
                 role: 'menu',
                 accessibilityLabel: frame.label,
@@ -63,13 +66,23 @@ export function Select<T extends string | number>(props: SelectProps<T>) {
           </OptionChoice>
         </View>
         <Pressable
+          ref={field}
           role="combobox"
           aria-label={frame.label}
           aria-expanded={open}
           accessibilityValue={{ text: chosen?.label }}
+          // VoiceOver sees the library's list as one element, so each option is an action too.
+          accessibilityActions={
+            disabled ? [] : options.map(({ label }) => ({ name: label, label }))
+          }
+          onAccessibilityAction={({ nativeEvent }) => {
+            const option = options.find(({ label }) => label === nativeEvent.actionName);
+            if (option) onChange(option.value);
+          }}
           disabled={disabled}
           onPress={() => {
             Keyboard.dismiss();
+            chooseSide();
             dropdown.current?.open();
           }}
           className={`${fieldBox({ invalid: !!frame.error, focused: open, locked: disabled })} active:opacity-70`}

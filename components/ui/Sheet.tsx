@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -31,6 +31,8 @@ export function Sheet({ open, title, onClose, children, footer }: Props) {
 
   useEffect(() => {
     if (!open) return;
+    // The sheet makes room only for a keyboard that it sees opening.
+    Keyboard.dismiss();
     useOpenSheetCount.setState((count) => count + 1);
     return () => useOpenSheetCount.setState((count) => count - 1);
   }, [open]);
@@ -51,7 +53,12 @@ export function Sheet({ open, title, onClose, children, footer }: Props) {
       statusBarTranslucent
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that is given back.
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}

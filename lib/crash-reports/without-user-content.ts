@@ -1,4 +1,8 @@
-import type { ErrorEvent } from '@sentry/react-native';
+import type { ErrorEvent, StackFrame } from '@sentry/react-native';
+
+/** A stack begins with its message, whose lines Sentry can mistake for frames. */
+const isInCode = ({ filename = '', lineno }: StackFrame) =>
+  lineno !== undefined && /\.(js|bundle|jsbundle)$/.test(filename);
 
 /**
  * Keeps only what is known to be free of users' text: the kind of error, where in the code it
@@ -18,7 +22,7 @@ export function withoutUserContent(
       values: event.exception?.values?.map((error) => ({
         type: error.type,
         value: typeof code === 'string' && /^[A-Za-z_/-]+$/.test(code) ? code : '',
-        stacktrace: error.stacktrace,
+        stacktrace: { frames: error.stacktrace?.frames?.filter(isInCode) },
         mechanism: error.mechanism && { ...error.mechanism, data: undefined },
       })),
     },

@@ -1,9 +1,21 @@
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-const isActive = (status: string | null) => status !== 'background' && status !== 'inactive';
+interface Presence {
+  active: boolean;
+  covered: boolean;
+  /** What covers the screen is a part of it. */
+  excused: boolean;
+}
 
-const presence = createStore(() => ({ active: isActive(AppState.currentState), covered: false }));
+const isActive = (status: string | null) => status !== 'background' && status !== 'inactive';
+const isInFront = ({ active, covered, excused }: Presence) => active && (!covered || excused);
+
+const presence = createStore<Presence>(() => ({
+  active: isActive(AppState.currentState),
+  covered: false,
+  excused: false,
+}));
 
 AppState.addEventListener('change', (status) => presence.setState({ active: isActive(status) }));
 
@@ -13,12 +25,18 @@ if (Platform.OS === 'android') {
   AppState.addEventListener('focus', () => presence.setState({ covered: false }));
 }
 
+/** For a modal that is part of the work, which Android reports as it does the shade. Returns its end. */
+export function countAsInFront(): () => void {
+  presence.setState({ excused: true });
+  return () => presence.setState({ excused: false });
+}
+
 /** Calls back now, then inside each event: Android stops timers once the app is in the background. */
 export function watchForeground(onChange: (inFront: boolean) => void): () => void {
-  const tell = ({ active, covered }: { active: boolean; covered: boolean }) =>
-    onChange(active && !covered);
-  tell(presence.getState());
-  return presence.subscribe(tell);
+  onChange(isInFront(presence.getState()));
+  return presence.subscribe((now, before) => {
+    if (isInFront(now) !== isInFront(before)) onChange(isInFront(now));
+  });
 }
 
 /** Calls back when the student comes back from another app or the lock screen. */

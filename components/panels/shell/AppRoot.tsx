@@ -1,9 +1,8 @@
 import { ExpoRoot } from 'expo-router';
-import type { ComponentProps } from 'react';
-import { useStore } from 'zustand';
+import { type ComponentProps, useState } from 'react';
 
 import { ServicesProvider } from '@/hooks/ServicesProvider';
-import { relaunches } from '@/lib/device/launch';
+import { takeLinkedRoute } from '@/lib/device/incoming-links';
 import type { Services } from '@/lib/services';
 
 interface Props {
@@ -12,9 +11,11 @@ interface Props {
 }
 
 export function AppRoot({ services, routes }: Props) {
+  // Left to find it on Android, the router loses the link on a slow phone and on the way to sign-in.
+  const [firstRoute] = useState(takeLinkedRoute);
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot key={useStore(relaunches)} context={routes} />
+      <ExpoRoot context={routes} location={firstRoute} />
     </ServicesProvider>
   );
 }
