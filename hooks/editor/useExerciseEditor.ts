@@ -83,6 +83,7 @@ export function useExerciseEditor(opened: Opened<WholeExercise>, firstTab: Exerc
       solved.markSaved({ status, baseVersion: version });
     }
     if (!hasSolution) solution.amend({ status: solution.latest.status });
+    if (solved && !changed) return t('editor:form.savedSolution');
     return t(exercise.values.published ? 'editor:form.savedPublished' : 'editor:form.savedHidden');
   });
 

@@ -4,6 +4,7 @@ export const form = {
   invalid: 'Correct the fields in red before saving.',
   savedPublished: 'Saved and published.',
   savedHidden: 'Saved, but not published.',
+  savedSolution: 'Solution saved.',
   preview: 'What the student sees',
   previewHint: 'The preview follows what you type.',
   untitled: 'Untitled',

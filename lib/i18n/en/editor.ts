@@ -79,6 +79,7 @@ export const lesson = {
   published_zero: 'No published exercise',
   published_one: '{{count}} published exercise',
   published_other: '{{count}} published exercises',
+  placeHint: 'Subject and grade are set for good.',
   tracks: 'Tracks',
   tracksHint: 'Ticked tracks see the lesson first. With none ticked, it is for all of them.',
   allTracks: 'All tracks',

@@ -4,6 +4,7 @@ export const form = {
   invalid: 'Corrige les champs en rouge avant d’enregistrer.',
   savedPublished: 'Enregistré et publié.',
   savedHidden: 'Enregistré, sans être publié.',
+  savedSolution: 'Corrigé enregistré.',
   preview: 'Ce que voit l’élève',
   previewHint: 'L’aperçu suit ce que tu écris.',
   untitled: 'Sans titre',

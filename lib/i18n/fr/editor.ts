@@ -80,6 +80,7 @@ export const lesson = {
   published_zero: 'Aucun exercice publié',
   published_one: '{{count}} exercice publié',
   published_other: '{{count}} exercices publiés',
+  placeHint: 'Matière et classe sont définitives.',
   tracks: 'Séries',
   tracksHint: 'Les séries cochées voient la leçon en premier. Sans choix, elle vaut pour toutes.',
   allTracks: 'Toutes les séries',
@@ -143,10 +144,10 @@ export const verify = {
 export const reports = {
   order: 'Les plus anciens d’abord',
   sentOn: 'Signalé le {{date, datetime(dateStyle: long)}}',
-  resolve: 'Résolu',
-  dismiss: 'Sans suite',
+  resolve: 'Résoudre',
+  dismiss: 'Écarter',
   resolved: 'Signalement résolu.',
-  dismissed: 'Signalement classé sans suite.',
+  dismissed: 'Signalement écarté.',
   empty: 'Aucun signalement en attente',
   emptyHint: 'Les problèmes que les élèves signalent arrivent ici.',
 };

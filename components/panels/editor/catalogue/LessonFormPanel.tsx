@@ -60,6 +60,7 @@ function LessonForm({ opened }: { opened: Opened<Lesson> }) {
           name="grade"
           label={t('editor:fields.grade')}
           options={gradeOptions()}
+          hint={t('editor:lesson.placeHint')}
         />
         <FormText
           {...text}

@@ -22,7 +22,6 @@ export function SolutionFields({ form, report, readOnly }: Props) {
         {...{ control, report, readOnly }}
         name="text"
         label={t('solution.title')}
-        labelHidden
         placeholder={t('editor:fields.solutionPlaceholder')}
       />
       {report && values.text.trim() !== '' && (

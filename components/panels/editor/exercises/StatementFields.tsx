@@ -33,7 +33,6 @@ export function StatementFields(props: ExerciseFieldsProps & { reports: Exercise
         {...text}
         name="statement"
         label={t('exercise.statement')}
-        labelHidden
         placeholder={t('editor:fields.statementPlaceholder')}
         report={reports.statement}
       />

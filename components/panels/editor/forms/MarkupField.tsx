@@ -40,8 +40,6 @@ function heightFor(text: string, { columns, rows }: typeof BOX.wide): number {
 
 interface Props {
   label: string;
-  /** For the field that its tab already names. */
-  labelHidden?: boolean;
   placeholder: string;
   /** What the preview found in this text. */
   report: MarkupReport | undefined;
@@ -52,7 +50,7 @@ interface Props {
 export function MarkupField<Values extends FieldValues, Output>(
   props: Props & FormFieldProps<Values, Output>,
 ) {
-  const { control, name, label, labelHidden, placeholder, report, readOnly } = props;
+  const { control, name, label, placeholder, report, readOnly } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -82,7 +80,7 @@ export function MarkupField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame label={label} labelHidden={labelHidden && !readOnly}>
+    <FieldFrame label={label}>
       {!readOnly && <MarkupTools onInsert={insert} />}
       <TextField
         {...{ label, placeholder, readOnly, onBlur }}
