@@ -2,6 +2,7 @@ import { buildMarkupPage } from '@/scripts/build/markup-page';
 import { runMain } from '@/scripts/runner/main';
 import { Problem } from '@/scripts/runner/problem';
 
+import { TEST_APP_PORTS } from './support/addresses';
 import { keepEmulators, provideEmulators } from './support/stack';
 import { runStage, STAGE_NAMES, type StageName, type Totals } from './support/stages';
 import { exportWebApp, serveWebApp } from './support/web-app';
@@ -29,11 +30,11 @@ function parseRequest(words: string[]) {
 async function runStages(stages: StageName[], args: string[]) {
   const results = new Map<StageName, Totals>();
 
-  async function run(name: StageName) {
+  async function run(name: StageName, options: string[] = []) {
     const started = Date.now();
     const held: string[] = [];
     const onLine = (line: string) => (stages.length === 1 ? console.log(line) : held.push(line));
-    const totals = await runStage(name, args, onLine);
+    const totals = await runStage(name, [...options, ...args], onLine);
     results.set(name, totals);
     if (totals.failed > 0) console.log(held.join('\n'));
     const seconds = Math.round((Date.now() - started) / 1000);
@@ -42,14 +43,22 @@ async function runStages(stages: StageName[], args: string[]) {
   }
 
   const inBrowser = stages.includes('browser');
-  const webApp = inBrowser ? exportWebApp().then(serveWebApp) : undefined;
+  const webApp = inBrowser ? exportWebApp() : undefined;
+  // A second stack is worth its start only for the whole suite.
+  const appPorts = TEST_APP_PORTS.slice(0, inBrowser && args.length === 0 ? undefined : 1);
+
+  async function runInBrowser() {
+    await webApp;
+    await Promise.all(appPorts.map((port) => serveWebApp(port)));
+    await run('browser', [`--workers=${appPorts.length}`]);
+  }
 
   async function runOnEmulators(names: StageName[]) {
-    if (names.length > 0) await provideEmulators({ functions: inBrowser });
-    for (const name of names) {
-      if (name === 'browser') await webApp;
-      await run(name);
-    }
+    if (names.length === 0) return;
+    await Promise.all(
+      appPorts.map((appPort) => provideEmulators({ functions: inBrowser, appPort })),
+    );
+    for (const name of names) await (name === 'browser' ? runInBrowser() : run(name));
   }
 
   async function runBeside(names: StageName[]) {

@@ -6,9 +6,9 @@ import { TEST_FILES } from './addresses';
 const PATIENCE_MS = 60_000;
 
 /** Follows what the emulators print from now on. */
-export function followEmulatorLog() {
-  const start = statSync(TEST_FILES.log).size;
-  const lines = () => readFileSync(TEST_FILES.log).subarray(start).toString().split('\n');
+export function followEmulatorLog(file = TEST_FILES.log) {
+  const start = statSync(file).size;
+  const lines = () => readFileSync(file).subarray(start).toString().split('\n');
 
   /** Waits for a line that holds `text`, past the first `skip` of them. */
   async function lineWith(text: string, skip = 0) {
@@ -18,7 +18,7 @@ export function followEmulatorLog() {
       if (line) return line;
       await sleep(100);
     }
-    throw new Error(`The emulators never printed "${text}". See ${TEST_FILES.log}.`);
+    throw new Error(`The emulators never printed "${text}". See ${file}.`);
   }
 
   return { lines, lineWith };

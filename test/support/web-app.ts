@@ -31,8 +31,8 @@ export async function exportWebApp() {
 }
 
 /** Serves the export as a static host would: gzipped, with index.html for every route. */
-export async function serveWebApp() {
-  await requireFreePorts({ app: TEST_PORTS.app });
+export async function serveWebApp(port = TEST_PORTS.app) {
+  await requireFreePorts({ app: port });
   const server = createServer(sirv(TEST_FILES.web, { single: true, gzip: true, etag: true }));
-  await once(server.listen(TEST_PORTS.app, LOOPBACK), 'listening');
+  await once(server.listen(port, LOOPBACK), 'listening');
 }

@@ -7,7 +7,8 @@ import { LOOPBACK } from '@/dev/addresses';
 import { Problem } from '@/scripts/runner/problem';
 import { APP_URL } from '@/test/support/addresses';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is the same engine, and takes a third less of the processor. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const { CHROMIUM_PATH, PATH = '' } = process.env;

@@ -7,15 +7,15 @@ import { devAppPort } from '@/dev/stack/places';
 import { requireFreePorts } from '@/dev/stack/prerequisites';
 import defaults from '@/firebase.dev.json';
 import { startProgram } from '@/scripts/runner/programs';
-import { TEST_PORTS } from '@/test/support/addresses';
+import { TEST_APP_PORTS } from '@/test/support/addresses';
 
 test('firebase.dev.json holds the ports where the dev app looks, on loopback', () => {
   expect(defaults.emulators).toEqual(stackConfig(DEFAULT_APP_PORT, false).emulators);
 });
 
 test('the tests share no port with npm run dev', () => {
-  const devPorts = Object.values(portsAround(devAppPort()));
-  expect(Object.values(TEST_PORTS).filter((port) => devPorts.includes(port))).toEqual([]);
+  const ports = [devAppPort(), ...TEST_APP_PORTS].flatMap((app) => Object.values(portsAround(app)));
+  expect(new Set(ports).size).toBe(ports.length);
 });
 
 test('a busy port is named', async () => {
