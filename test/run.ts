@@ -16,6 +16,9 @@ const USAGE = `Usage:
 /** Each of these empties the emulators, so they take turns. */
 const EMULATOR_STAGES: StageName[] = ['rules', 'functions', 'browser'];
 
+/** Stages that overlap hold their output back, but for these lines. */
+const FAILED_TEST = /^FAIL |^\s*✘/;
+
 const isStage = (word: string): word is StageName => STAGE_NAMES.includes(word as StageName);
 const summary = ({ passed, failed }: Totals) => `${passed} passed, ${failed} failed`;
 
@@ -33,7 +36,10 @@ async function runStages(stages: StageName[], args: string[]) {
   async function run(name: StageName, options: string[] = []) {
     const started = Date.now();
     const held: string[] = [];
-    const onLine = (line: string) => (stages.length === 1 ? console.log(line) : held.push(line));
+    const onLine = (line: string) => {
+      if (stages.length > 1) held.push(line);
+      if (stages.length === 1 || FAILED_TEST.test(line)) console.log(line);
+    };
     const totals = await runStage(name, [...options, ...args], onLine);
     results.set(name, totals);
     if (totals.failed > 0) console.log(held.join('\n'));

@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { fromRoot } from '@/scripts/runner/paths';
 import { Problem } from '@/scripts/runner/problem';
 import { runProgram } from '@/scripts/runner/programs';
 
@@ -39,12 +38,16 @@ function lostItsStyles({ sources, sourcesContent }: SourceMap) {
   );
 }
 
-/** Bundles the app into `folder`, and lists its source files. */
-export async function bundleApp(platform: string, folder: string) {
+/** Bundles the app into `folder`, and lists its source files. `settings` outrank the environment's. */
+export async function bundleApp(
+  platform: string,
+  folder: string,
+  settings: Record<string, string> = {},
+) {
   const args = ['--platform', platform, '--output-dir', folder, '--source-maps', ...BYTECODE];
-  await runProgram('expo', ['export', ...args], { env: EXPO_ENV });
+  await runProgram('expo', ['export', ...args], { env: { ...EXPO_ENV, ...settings } });
 
-  const maps = takeSourceMaps(folder, fromRoot('dist/source-maps', platform));
+  const maps = takeSourceMaps(folder, path.join(folder, '../source-maps', platform));
   if (maps.some(lostItsStyles)) {
     throw new Problem(
       `The ${platform} bundle has no styles. Build again, with nothing else starting.`,
