@@ -3,7 +3,7 @@ export interface Selection {
   end: number;
 }
 
-/** The selected text goes between `before` and `after`; with none, `sample` does. */
+/** `sample` goes between `before` and `after`. A formula takes the selected text in its place. */
 export interface Snippet {
   kind: 'formula' | 'block';
   before: string;
@@ -50,8 +50,16 @@ function marginsOf({ kind }: Snippet, head: string, tail: string): [string, stri
   return [/(^|\n)$/.test(head) ? '' : '\n', tail.startsWith('\n') ? '' : '\n'];
 }
 
+/** The end of the caret's line, or of the formula or the table that the line is part of. */
+function placeForBlock(text: string, from: number): Selection {
+  const end = `${text}\n`.indexOf('\n', Math.min(from, text.length));
+  const goesOn = endsInFormula(text.slice(0, end)) || /^\s*\\tkzTab(?!Init)/.test(text.slice(end));
+  return goesOn && end < text.length ? placeForBlock(text, end + 1) : { start: end, end };
+}
+
 /** The text with the snippet in it, and the part of the snippet to type over. */
-export function insertSnippet(text: string, { start, end }: Selection, snippet: Snippet) {
+export function insertSnippet(text: string, at: Selection, snippet: Snippet) {
+  const { start, end } = snippet.kind === 'block' ? placeForBlock(text, at.end) : at;
   const [head, tail] = [text.slice(0, start), text.slice(end)];
   const [open, close] = marginsOf(snippet, head, tail);
   // Two dollars that touch would open a centred formula.

@@ -59,6 +59,7 @@ export function useDraftForm<Values extends FormValues, Input>(
 
   return {
     control: form.control,
+    getValues: form.getValues,
     values,
     latest,
     unsaved,

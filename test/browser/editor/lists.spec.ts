@@ -21,6 +21,7 @@ import {
   LAPTOP,
   openAs,
   readAll,
+  rows,
   saveAndRead,
   section,
 } from './steps';
@@ -70,13 +71,9 @@ test('narrowing reaches every exercise, and no request reads more than a page', 
   await expectRows(page, ['Étude d’un bénéfice']);
 
   await toggle(page, 'Les miens').click();
-  const scrollTo = (name: string) =>
-    expect
-      .poll(() => page.mouse.wheel(0, 3000).then(() => card(page, name).isVisible()))
-      .toBe(true);
-  await scrollTo('Voir la suite');
+  await expect(rows(page)).toHaveCount(25);
   await button(page, 'Voir la suite').click();
-  await scrollTo('Le vinaigre');
+  await expect(rows(page)).toHaveCount(35);
   expect(Math.max(...(await Promise.all(sizes)))).toBeLessThan(30);
 });
 

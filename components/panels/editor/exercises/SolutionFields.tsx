@@ -19,6 +19,7 @@ export function SolutionFields({ form, report, readOnly }: Props) {
   return (
     <>
       <MarkupField
+        getValues={form.getValues}
         {...{ control, report, readOnly }}
         name="text"
         label={t('solution.title')}

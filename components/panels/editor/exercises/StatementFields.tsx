@@ -30,6 +30,7 @@ export function StatementFields(props: ExerciseFieldsProps & { reports: Exercise
         limit={LIMITS.titleLength}
       />
       <MarkupField
+        getValues={form.getValues}
         {...text}
         name="statement"
         label={t('exercise.statement')}

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, useController, type UseFormGetValues } from 'react-hook-form';
 import { Platform, type TextInput } from 'react-native';
 
 import type { FormFieldProps } from '@/components/domain/forms/FormText';
@@ -48,9 +48,9 @@ interface Props {
 
 /** Markdown with formulas: the tools that write it, its source, and what is wrong with it. */
 export function MarkupField<Values extends FieldValues, Output>(
-  props: Props & FormFieldProps<Values, Output>,
+  props: Props & FormFieldProps<Values, Output> & { getValues: UseFormGetValues<Values> },
 ) {
-  const { control, name, label, placeholder, report, readOnly } = props;
+  const { control, getValues, name, label, placeholder, report, readOnly } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -73,8 +73,10 @@ export function MarkupField<Values extends FieldValues, Output>(
   }
 
   function insert(snippet: Snippet): void {
-    const at = caret.current ?? { start: text.length, end: text.length };
-    const inserted = insertSnippet(text, at, snippet);
+    // A picture can arrive after its tab was left, when `text` is no longer what the form holds.
+    const current = String(getValues(name));
+    const at = caret.current ?? { start: current.length, end: current.length };
+    const inserted = insertSnippet(current, at, snippet);
     onChange(inserted.text);
     select(inserted.selection);
   }

@@ -71,6 +71,7 @@ function HandoutForm({ opened }: { opened: Opened<FilledHandout> }) {
         limit={LIMITS.titleLength}
       />
       <MarkupField
+        getValues={form.getValues}
         {...text}
         name="intro"
         label={t('handouts.intro')}

@@ -1,16 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
 
-import { CardList } from '@/components/domain/listing/CardList';
 import { Pending } from '@/components/domain/screen/Pending';
-import { PAGE } from '@/components/panels/editor/shell/ConsolePage';
+import { PullToRefresh } from '@/components/domain/screen/PullToRefresh';
+import { PageBody } from '@/components/panels/editor/shell/PageBody';
 import { Button } from '@/components/ui/Button';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 import type { Pages } from '@/hooks/editor/usePages';
 
 interface Props<T> {
   pages: Pages<T>;
-  row(item: T): ReactElement;
+  row(item: T): ReactNode;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   empty: ReactNode;
@@ -29,14 +28,12 @@ export function ListEnd({ pages, empty }: Pick<Props<unknown>, 'pages' | 'empty'
 
 export function PagedList<T extends { id: string }>({ pages, row, header, empty }: Props<T>) {
   return (
-    <CardList
-      request={[]}
-      data={pages.data}
-      initialNumToRender={12}
-      renderItem={({ item }) => <View className="pb-2.5">{row(item)}</View>}
-      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListFooterComponent={<ListEnd pages={pages} empty={empty} />}
-      contentContainerClassName={`${PAGE} pb-6`}
-    />
+    <PageBody refreshControl={<PullToRefresh />}>
+      {header}
+      {pages.data?.map((item) => (
+        <Fragment key={item.id}>{row(item)}</Fragment>
+      ))}
+      <ListEnd pages={pages} empty={empty} />
+    </PageBody>
   );
 }
