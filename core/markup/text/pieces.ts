@@ -3,8 +3,9 @@ import { escapeHtml } from '@/core/markup/escape-html';
 import { fillSlots, firstPiece, lastPiece } from '@/core/markup/scan/slots';
 import { INTERRUPTS, lineAt, proseEnv } from './plugin';
 
-/** French punctuation stands a space away from its word, and must stay on the same line. */
-const keepPunctuation = (text: string) => text.replace(/ (?=[:;?!»%])|(«) /g, '$1\u00A0');
+/** The spaces of French punctuation and of 16 000 must not end a line. */
+const keepTogether = (text: string) =>
+  text.replace(/ (?=[:;?!»%])|(«|\d(?= \d{3}\b)) /g, '$1\u00A0');
 
 /** A piece that stands between paragraphs, or a rule. A line of `____` is a blank to fill in. */
 function standalone(state: StateBlock, line: number, _end: number, silent: boolean): boolean {
@@ -22,7 +23,7 @@ export function pieces(markdown: MarkdownIt): void {
   markdown.block.ruler.before('table', 'standalone', standalone, INTERRUPTS);
 
   markdown.renderer.rules.text = (tokens, index, _options, env) =>
-    fillSlots(escapeHtml(keepPunctuation(tokens[index]?.content ?? '')), proseEnv(env).scan.pieces);
+    fillSlots(escapeHtml(keepTogether(tokens[index]?.content ?? '')), proseEnv(env).scan.pieces);
 
   const lineBreak: RendererRule = (tokens, index, _options, env) => {
     const all = proseEnv(env).scan.pieces;

@@ -33,6 +33,12 @@ test('bold, italics and line breaks are kept', () => {
   );
 });
 
+test('no line breaks before French punctuation or inside a number', () => {
+  expect(clean('« 1 250 000 F » ou 2 12 ?').replace(/\u00A0/g, '~')).toContain(
+    '«~1~250~000 F~» ou 2 12~?',
+  );
+});
+
 test('a list ends at the first line that is not part of it', () => {
   expect(clean('Une urne\n- 5 boules rouges\n- 3 vertes\nOn tire.').replace(/\n/g, '')).toBe(
     '<p>Une urne</p><ul><li>5 boules rouges</li><li>3 vertes</li></ul><p>On tire.</p>',
