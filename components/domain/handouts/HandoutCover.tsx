@@ -8,6 +8,8 @@ import { accents } from '@/constants/design';
 import type { MarkupReport } from '@/core/markup/protocol';
 import type { Handout } from '@/core/schemas/handout';
 
+const LONG_TITLE = 40;
+
 interface Props {
   handout: Pick<Handout, 'subjectId' | 'grade' | 'title' | 'intro'>;
   done: number;
@@ -24,7 +26,7 @@ export function HandoutCover({ handout, done, total, onRendered }: Props) {
       <Text size="caption" tone={subjectId}>
         {`${t(`school.subject.${subjectId}`)} · ${t(`school.grade.${grade}`)}`}
       </Text>
-      <Text level={2} size="heading">
+      <Text level={2} size={title.length > LONG_TITLE ? 'title' : 'heading'}>
         {title}
       </Text>
       {intro.trim() !== '' && (

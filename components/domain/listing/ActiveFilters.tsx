@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
 import { type Filters, NO_FILTERS } from '@/core/listing/filters';
 
 /** A chip for each filter in force; a tap takes it off. */
@@ -15,10 +16,15 @@ export function ActiveFilters({
   const { t } = useTranslation();
   const { complexities, minRelevance, answerKeyStatuses } = filters;
 
-  const chip = (name: string, without: Partial<Filters>) => (
+  const chip = (
+    name: string,
+    without: Partial<Filters>,
+    short?: { icon: IconName; label: string },
+  ) => (
     <Chip
       key={name}
       label={name}
+      {...short}
       spoken={t('filters.remove', { name })}
       variant="tinted"
       trailingIcon="close"
@@ -34,9 +40,13 @@ export function ActiveFilters({
         }),
       )}
       {minRelevance > NO_FILTERS.minRelevance &&
-        chip(t('filters.atLeast', { value: minRelevance }), {
-          minRelevance: NO_FILTERS.minRelevance,
-        })}
+        chip(
+          t('filters.atLeast', { value: minRelevance }),
+          {
+            minRelevance: NO_FILTERS.minRelevance,
+          },
+          { icon: 'star', label: `${minRelevance}+` },
+        )}
       {answerKeyStatuses.map((value) =>
         chip(t(`school.answerKey.${value}`), {
           answerKeyStatuses: answerKeyStatuses.filter((other) => other !== value),

@@ -58,7 +58,7 @@ export function LessonPanel({ id }: { id: string }) {
       <Header title={title}>
         {lesson && lesson.grade !== grade && <GradeBadge grade={lesson.grade} />}
       </Header>
-      {(!all.data || total > 0) && <ListControls {...controls} sorts={SORTS} />}
+      {(all.data ? total > 0 : !all.failure) && <ListControls {...controls} sorts={SORTS} />}
       <CardList
         request={[controls.filters, controls.sort]}
         data={shown}

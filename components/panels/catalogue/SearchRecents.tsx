@@ -5,12 +5,16 @@ import { useStore } from 'zustand';
 import { ExerciseCard } from '@/components/domain/exercise/ExerciseCard';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/account/AccountProvider';
 import { useChosenExercises } from '@/hooks/catalogue/useChosenExercises';
 import { useWarmExercisePage } from '@/hooks/exercise/useWarmExercisePage';
 import { useRefresh } from '@/hooks/useRefresh';
+
+/** To one line of a small phone. */
+const shorten = (text: string) => text.replace(/^(.{26}).{2,}$/u, '$1…');
 
 /** What the search tab offers with an empty box, or with no network. */
 export function SearchRecents({
@@ -23,27 +27,37 @@ export function SearchRecents({
   const { t } = useTranslation();
   const { searches, exerciseIds } = useStore(useAccount().recents.store);
   const exercises = useChosenExercises(exerciseIds).data ?? [];
-  const refresh = useRefresh();
+  const hasRecents = searches.length + exercises.length > 0;
+  const retry = { label: t('common.retry'), onPress: useRefresh().run };
   useWarmExercisePage(exercises.length > 0);
 
   return (
     <ScrollBody>
-      {offline && (
+      {offline && hasRecents && (
+        <Notice icon="cloud-offline-outline" text={t('search.offline')} action={retry} />
+      )}
+      {offline && !hasRecents && (
         <EmptyState
           icon="cloud-offline-outline"
           title={t('search.offline')}
           hint={t('search.offlineHint')}
-          action={{ label: t('common.retry'), onPress: refresh.run }}
+          action={retry}
         />
       )}
-      {!offline && searches.length + exercises.length === 0 && (
+      {!offline && !hasRecents && (
         <EmptyState icon="search" title={t('search.start')} hint={t('search.startHint')} />
       )}
       {searches.length > 0 && (
         <Section title={t('search.recentSearches')}>
           <View className="flex-row flex-wrap gap-2">
             {searches.map((text) => (
-              <Chip key={text} icon="time-outline" label={text} onPress={() => onSearch(text)} />
+              <Chip
+                key={text}
+                icon="time-outline"
+                label={shorten(text)}
+                spoken={text}
+                onPress={() => onSearch(text)}
+              />
             ))}
           </View>
         </Section>

@@ -56,26 +56,29 @@ export function SolutionPanel({ id, handoutId }: { id: string; handoutId?: strin
           />
         )}
       </Header>
-      <ScrollBody>
-        <Pending load={load} height={280} count={1} />
-        {load.data === null && (
-          <DeadEnd title={t('exercise.notFound')} hint={t('catalogue.goneHint')} />
-        )}
-        {exercise && solution === null && (
-          <EmptyState
-            icon="lock-closed"
-            title={t(hasSolutionToGive(exercise) ? 'solution.locked' : 'unlock.noSolution')}
-            hint={t(hasSolutionToGive(exercise) ? 'solution.lockedHint' : 'unlock.noSolutionHint')}
-            action={{
-              label: t('solution.backToExercise'),
-              onPress: () => router.dismissTo(exerciseRoute(id, handoutId)),
-            }}
-          />
-        )}
-        {exercise && solution && (
-          <SolutionSteps key={id} exercise={exercise} text={solution.text} />
-        )}
-      </ScrollBody>
+      {exercise && solution ? (
+        <SolutionSteps key={id} exercise={exercise} text={solution.text} />
+      ) : (
+        <ScrollBody>
+          <Pending load={load} height={280} count={1} />
+          {load.data === null && (
+            <DeadEnd title={t('exercise.notFound')} hint={t('catalogue.goneHint')} />
+          )}
+          {exercise && solution === null && (
+            <EmptyState
+              icon="lock-closed"
+              title={t(hasSolutionToGive(exercise) ? 'solution.locked' : 'unlock.noSolution')}
+              hint={t(
+                hasSolutionToGive(exercise) ? 'solution.lockedHint' : 'unlock.noSolutionHint',
+              )}
+              action={{
+                label: t('solution.backToExercise'),
+                onPress: () => router.dismissTo(exerciseRoute(id, handoutId)),
+              }}
+            />
+          )}
+        </ScrollBody>
+      )}
     </Screen>
   );
 }
