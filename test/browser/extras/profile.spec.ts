@@ -1,0 +1,62 @@
+import {
+  markDone,
+  markUnlocked,
+  openTab,
+  sheet,
+  shown,
+  startAt,
+} from '@/test/browser/finding/steps';
+import { button, expectStored, toggle } from '@/test/browser/support/exercise-screen';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { signIn } from '@/test/browser/support/sign-in';
+import { createExercise, createStudent, readDocument } from '@/test/support/data';
+
+import { watchOpenedLinks } from './outside';
+
+test('the profile gives the totals, three ways to support, and what is stored', async ({
+  page,
+}) => {
+  const student = await createStudent();
+  await Promise.all([markDone(student, 'a'), markDone(student, 'b'), markUnlocked(student, 'c')]);
+  const opened = await watchOpenedLinks(page);
+  await startAt(page, '/profile', student);
+  await expect(page.getByRole('main')).toHaveText(/2exercices terminés.*1corrigé débloqué/);
+  await expect(button(page, 'Espace éditeur')).toBeHidden();
+
+  for (const name of ['WhatsApp', 'E-mail', 'Site web']) await button(page, name).click();
+  await expect
+    .poll(() => opened)
+    .toEqual(['https://wa.me/221000000000', 'mailto:aide@example.com', 'https://127.0.0.1/']);
+
+  await button(page, 'Tes données').click();
+  await expect(shown(page, 'Ton adresse e-mail ou ton numéro')).toBeVisible();
+});
+
+test('signing out first sends what waits, and asks if it cannot', async ({ page, network }) => {
+  const { id } = await createExercise();
+  const student = await startAt(page, `/exercise/${id}`);
+
+  async function markOffline(name: string) {
+    await expect(toggle(page, name)).toBeVisible();
+    await network.cut();
+    await toggle(page, name).click();
+    await button(page, 'Retour').click();
+    await openTab(page, 'Profil');
+  }
+
+  await markOffline('Terminé');
+  await network.restore();
+  await button(page, 'Se déconnecter').click();
+  await expect(page).toHaveURL('/sign-in');
+  expect(await readDocument(`exercises/${id}`)).toMatchObject({ completedCount: 1 });
+
+  await startAt(page, `/exercise/${id}`, student);
+  await markOffline('J’aime');
+  await button(page, 'Se déconnecter').click();
+  await expect(sheet(page)).toHaveText(/Tu es hors ligne.*pas encore envoyée/);
+  await button(page, 'Me déconnecter quand même').click();
+  await expect(page).toHaveURL('/sign-in');
+  await network.restore();
+  await signIn(page, student);
+  await expectStored(`exercises/${id}`, { likeCount: 1 });
+});
