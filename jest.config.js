@@ -17,6 +17,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/native/support/edge.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@?expo|@?firebase|@sentry|nativewind|standard-navigation))',
