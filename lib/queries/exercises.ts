@@ -42,7 +42,11 @@ export function chosenExercisesQuery(sources: Sources, ids: string[]) {
       const stored = (await restoreExercises(sources, ids)).filter((copy) => !!copy);
       return stored.length > 0 ? stored : undefined;
     },
-    keep: (exercises) => keepExercises(sources, exercises),
+    async keep(exercises) {
+      const withdrawn = ids.filter((id) => !exercises.some((each) => each.id === id));
+      await keepExercises(sources, exercises);
+      for (const id of withdrawn) await keepExercise(sources, id, null);
+    },
   });
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -28,6 +28,7 @@ export function UnlockTimer({ exercise, statementOnShow, onShowSolution }: Props
   const uncovered = useOpenSheetCount() === 0;
   const { stage, secondsLeft } = useUnlock(exercise, statementOnShow && uncovered);
   const offline = useOffline();
+  const narrow = useWindowDimensions().width < 350;
   const retrying = useWork((work) => work.retrying);
 
   if (stage === 'unlocked')
@@ -52,7 +53,10 @@ export function UnlockTimer({ exercise, statementOnShow, onShowSolution }: Props
 
   const [icon, title, hint] = describe();
   return (
-    <View role="timer" className="min-h-control flex-row items-center gap-3">
+    <View
+      role="timer"
+      className={`min-h-control flex-row items-center ${narrow ? '-mr-1 gap-2' : 'gap-3'}`}
+    >
       {stage === 'no-solution' ? (
         <Tile accent="muted" icon={icon} />
       ) : (
@@ -66,7 +70,7 @@ export function UnlockTimer({ exercise, statementOnShow, onShowSolution }: Props
         </Ring>
       )}
       <View className="flex-1">
-        <Text strong size="lead" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text strong size={narrow ? 'body' : 'lead'} style={{ fontVariant: ['tabular-nums'] }}>
           {title}
         </Text>
         <Text size="caption" tone="muted">

@@ -7,6 +7,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { COLUMN } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 
+/** The characters that fit beside a chip on the narrowest phone. */
+const LONGEST_HEADING = 11;
+
 interface Props {
   title: string;
   /** A tab's header: a large title, and no way back. */
@@ -22,6 +25,7 @@ export function goBack(): void {
 
 export function Header({ title, large, children }: Props) {
   const { t } = useTranslation();
+  const largeSize = title.length > LONGEST_HEADING ? 'title' : 'heading';
   return (
     <View className={`${COLUMN} flex-row items-center gap-1 pb-3 pt-4`}>
       {!large && (
@@ -32,12 +36,7 @@ export function Header({ title, large, children }: Props) {
           className="-ml-3"
         />
       )}
-      <Text
-        level={1}
-        size={large ? 'heading' : 'lead'}
-        numberOfLines={large ? 1 : 2}
-        className="mr-1 flex-1"
-      >
+      <Text level={1} size={large ? largeSize : 'lead'} numberOfLines={2} className="mr-1 flex-1">
         {title}
       </Text>
       {children}

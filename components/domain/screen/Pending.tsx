@@ -18,24 +18,25 @@ interface Props {
 export function Pending({ load, height, count = 3 }: Props) {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const failure = load.data === undefined ? load.failure : undefined;
+  const awaited = load.data === undefined;
+  const failure = awaited ? load.failure : undefined;
   // The app's own tries fail quietly: a toast answers only the first one and the student's.
-  const told = useRef(false);
+  const hideToast = useRef<() => void>(undefined);
 
   function retry(): void {
-    told.current = false;
+    hideToast.current?.();
+    hideToast.current = undefined;
     // A second failure comes back here as `load.failure`.
     load.refresh().catch(() => {});
   }
 
   const tell = useEffectEvent(() => showFailure(failure, retry));
   useEffect(() => {
-    if (!failure || !focused || told.current) return;
-    told.current = true;
-    return tell();
+    if (failure && focused) hideToast.current ??= tell();
   }, [failure, focused]);
+  useEffect(() => () => hideToast.current?.(), [awaited, focused]);
 
-  if (load.data !== undefined) return null;
+  if (!awaited) return null;
   if (!failure) return <Skeleton label={t('common.loading')} height={height} count={count} />;
   const action = { label: t('common.retry'), onPress: retry };
   return failure.kind === 'unreachable' ? (

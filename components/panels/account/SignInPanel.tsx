@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/domain/screen/Screen';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -17,6 +17,25 @@ import { routeWithinApp } from '@/lib/links/routes';
 
 import { EmailFields } from './EmailFields';
 import { PhoneFields } from './PhoneFields';
+
+/** On a short screen it shrinks, so that both fields show without scrolling. */
+function Welcome() {
+  const { t } = useTranslation();
+  const short = useWindowDimensions().height < 680;
+  return (
+    <View className={short ? 'flex-row items-center gap-4 pt-6' : 'gap-3 pb-3 pt-12'}>
+      <Mark size={64} />
+      <View className={short ? 'flex-1' : 'gap-1'}>
+        <Text level={1} size={short ? 'heading' : 'display'}>
+          Leerna
+        </Text>
+        <Text size={short ? 'body' : 'lead'} tone="muted">
+          {t('signIn.tagline')}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function SignInPanel() {
   const { t } = useTranslation();
@@ -43,15 +62,7 @@ export function SignInPanel() {
       }
     >
       <ScrollBody>
-        <View className="pb-3 pt-12">
-          <Mark size={64} />
-          <Text level={1} size="display" className="mt-3">
-            Leerna
-          </Text>
-          <Text size="lead" tone="muted" className="mt-1">
-            {t('signIn.tagline')}
-          </Text>
-        </View>
+        <Welcome />
         <Segmented
           value={method}
           onChange={setMethod}

@@ -1,4 +1,4 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { router, Stack, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
 import { useState } from 'react';
 
 import { AccountProvider } from '@/hooks/account/AccountProvider';
@@ -10,7 +10,11 @@ import { STACK_OPTIONS } from './stack-options';
 /** Leaves for sign-in or setup, with the route to come back to. */
 function Detour({ to, comeBack }: { to: '/sign-in' | '/setup'; comeBack: boolean }) {
   const [next] = useState(useUnstableGlobalHref());
-  return <Redirect href={{ pathname: to, params: comeBack && next !== '/' ? { next } : {} }} />;
+  // A link can arrive while the sign-in screen is open: going back to it keeps what was typed.
+  useFocusEffect(() =>
+    router.dismissTo({ pathname: to, params: comeBack && next !== '/' ? { next } : {} }),
+  );
+  return null;
 }
 
 /** Lets through only someone who is signed in and has a profile. */
