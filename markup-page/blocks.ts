@@ -1,6 +1,6 @@
 import { escapeHtml } from '@/core/markup/escape-html';
 import type { MarkupBlock, MarkupReport, PageTexts } from '@/core/markup/protocol';
-import { renderMarkup } from '@/core/markup/render';
+import { takeText } from './texts';
 
 type Drawn = { block: MarkupBlock; element: HTMLElement; report: MarkupReport };
 
@@ -13,12 +13,13 @@ const FRESH_MS = 600;
 let drawn = new Map<string, Drawn>();
 
 export function drawBlock(block: MarkupBlock): Drawn {
-  const { html, ...report } = renderMarkup(block.source);
+  const { prose, report } = takeText(block.source);
   const heading = block.heading ? `<h2 class="heading">${escapeHtml(block.heading)}</h2>` : '';
   const element = document.createElement('div');
   element.className = `${block.look} fresh`;
   setTimeout(() => element.classList.remove('fresh'), FRESH_MS);
-  element.innerHTML = `${block.look === 'instructions' ? BULB : ''}${heading}<div class="prose">${html}</div>`;
+  element.innerHTML = (block.look === 'instructions' ? BULB : '') + heading;
+  element.appendChild(prose);
   return { block, element, report };
 }
 

@@ -3,6 +3,7 @@ import { showBlocks } from './blocks';
 import { listenToApp, tellApp } from './bridge';
 import { setFigures, showFigures, watchFigures } from './figures';
 import { containOverflow, forgetOverflow, watchScrolling } from './overflow';
+import { prepareTexts } from './texts';
 import { loadFonts, warmUp } from './warm-up';
 
 const root = document.body.appendChild(document.createElement('div'));
@@ -58,6 +59,7 @@ window.addEventListener('resize', measure);
 
 listenToApp((message) => {
   if (message.type === 'show') show(message.revision, message.content);
+  if (message.type === 'prepare') void prepareTexts(message.sources);
   if (message.type === 'figures') setFigures(root, message.figures);
 });
 

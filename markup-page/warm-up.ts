@@ -1,5 +1,6 @@
 import { drawBlock } from './blocks';
 import { containOverflow } from './overflow';
+import { pause } from './texts';
 
 const tex = String.raw;
 
@@ -17,7 +18,6 @@ const SAMPLES = [
 ];
 
 const ROUNDS = 12;
-const PAUSE_MS = 16;
 
 /** With every font decoded up front, a text is laid out once and its height is final. */
 export function loadFonts(): Promise<unknown> {
@@ -31,7 +31,7 @@ export async function warmUp(isInUse: () => boolean): Promise<void> {
   const stage = document.createElement('div');
   stage.className = 'rehearsal';
   for (let step = 0; step < ROUNDS * SAMPLES.length; step += 1) {
-    await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+    await pause();
     if (isInUse()) return;
     const source = SAMPLES[step % SAMPLES.length] ?? '';
     const { element } = drawBlock({ key: '', source, look: 'card' });

@@ -33,6 +33,7 @@ export type PageContent = { blocks: MarkupBlock[]; fontScale: number; texts: Pag
 /** From the app to the page, as JSON. */
 export type AppMessage =
   | { type: 'show'; revision: number; content: PageContent }
+  | { type: 'prepare'; sources: string[] }
   | { type: 'figures'; figures: Record<string, FigureState> };
 
 const pageMessageSchema = z.discriminatedUnion('type', [

@@ -122,6 +122,18 @@ test('questions open one at a time without being typeset again', async ({ page }
   await expectExactFit(frame);
 });
 
+test('texts typeset ahead stay unseen, and only the one asked for shows', async ({ page }) => {
+  const { frame, show, send } = await openMarkupPage(page);
+  await send({ type: 'prepare', sources: ['Premier $x$', '1) Second $y$'] });
+  await show({ source: 'Autre' });
+
+  const reports = await show({ source: '1) Second $y$' });
+
+  expect(reports.text).toMatchObject({ questions: ['1'], formulaCount: 1 });
+  await expect(frame.locator('.blocks p')).toHaveText([/Second/]);
+  await expectExactFit(frame);
+});
+
 test('a figure shows its caption until it arrives, then enlarges on a tap', async ({ page }) => {
   const { frame, show, send, last } = await openMarkupPage(page);
   await show({ source: '![Montage](figure:a)\nFin' });

@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { MarkupView } from '@/components/domain/markup/MarkupView';
+import { upcomingTexts } from '@/components/domain/markup/useUpcomingStatements';
 
 const mockSent = [];
 
@@ -73,6 +74,16 @@ test('another exercise hides the last one at once, even if its answer comes late
 
   expect(isWaiting()).toBe(true);
   expect(screen.queryByTestId('web-view')).toBeNull();
+});
+
+test('an empty view has the upcoming statements typeset, and lets them go once one shows', () => {
+  screen.rerender(view([]));
+  upcomingTexts.setState({ sources: ['$a$', '$b$'] });
+  expect(lastSent('prepare').sources).toEqual(['$a$', '$b$']);
+
+  screen.rerender(view(['first'], '$a$'));
+
+  expect(mockSent.slice(-2)).toMatchObject([{ type: 'show' }, { type: 'prepare', sources: [] }]);
 });
 
 test('typing, or adding a block, keeps the text on show', async () => {

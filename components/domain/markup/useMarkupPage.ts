@@ -15,6 +15,7 @@ import { openOutside } from '@/lib/links/open-outside';
 
 import type { EnlargedFigure } from './figure-page';
 import type { FrameHandle } from './frame';
+import { upcomingTexts } from './useUpcomingStatements';
 
 type Reports = Record<string, MarkupReport>;
 
@@ -66,6 +67,18 @@ export function useMarkupPage(blocks: MarkupBlock[], onEnlarge: (figure: Enlarge
   useEffect(() => {
     if (loads > 0) send({ type: 'figures', figures: JSON.parse(figures) });
   }, [figures, loads]);
+
+  const isIdle = blocks.length === 0;
+  useEffect(() => {
+    if (loads === 0 || !isIdle) return;
+    const prepare = ({ sources }: { sources: string[] }) => send({ type: 'prepare', sources });
+    prepare(upcomingTexts.getState());
+    const stop = upcomingTexts.subscribe(prepare);
+    return () => {
+      stop();
+      prepare({ sources: [] });
+    };
+  }, [isIdle, loads]);
 
   const receive = useCallback(
     (json: string) => {
