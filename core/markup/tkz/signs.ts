@@ -1,12 +1,6 @@
 import { NotationError } from '@/core/markup/notation-error';
-import {
-  DOUBLE_BAR,
-  excludedCell,
-  intervalCell,
-  pointCell,
-  splitList,
-  type DrawValue,
-} from './cells';
+import { DOUBLE_BAR, excludedCell, intervalCell, pointCell, type DrawValue } from './cells';
+import { splitList } from './lists';
 
 const RULE = '<span class="rule"></span>';
 const EXAMPLE = '\\tkzTabLine{, +, z, -, }';

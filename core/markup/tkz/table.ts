@@ -2,7 +2,8 @@ import { NotationError } from '@/core/markup/notation-error';
 import { readGroup } from '@/core/markup/scan/groups';
 import type { Tools } from '@/core/markup/scan/piece';
 import { unknownCommand } from '@/core/markup/tex/explain';
-import { intervalCell, pointCell, splitList, type DrawValue } from './cells';
+import { intervalCell, pointCell, type DrawValue } from './cells';
+import { splitList } from './lists';
 import { drawSigns } from './signs';
 import { drawVariations } from './variations';
 
