@@ -36,7 +36,12 @@ export function Header({ title, large, children }: Props) {
           className="-ml-3"
         />
       )}
-      <Text level={1} size={large ? largeSize : 'lead'} numberOfLines={2} className="mr-1 flex-1">
+      <Text
+        level={1}
+        size={large ? largeSize : 'lead'}
+        numberOfLines={2}
+        className="mr-1 min-w-0 flex-1"
+      >
         {title}
       </Text>
       {children}

@@ -5,7 +5,7 @@ const STEP_SECONDS = 5;
 
 /** Runs in the page, before the app. */
 function takeOverPhone() {
-  if (window !== top) return;
+  if (window !== top || !navigator.wakeLock) return;
   const phone = { elapsed: 0, wakeLocks: 0, requests: new Set<Promise<unknown>>() };
   Object.assign(window, { phone });
   performance.now = () => phone.elapsed;
