@@ -1,6 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -26,7 +33,8 @@ interface Props {
 export function Sheet({ open, title, onClose, children, footer }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useSafeAreaFrame();
+  // Android's window can leave out the system bars, and a browser's frame misses a resize.
+  const sizes = [useSafeAreaFrame(), useWindowDimensions()];
   const duration = useReducedMotion() ? 1 : motion.short;
 
   useEffect(() => {
@@ -44,8 +52,8 @@ export function Sheet({ open, title, onClose, children, footer }: Props) {
       onBackButtonPress={onClose}
       customBackdrop={<View className="flex-1 bg-text" />}
       backdropOpacity={0.45}
-      deviceWidth={width}
-      deviceHeight={height}
+      deviceWidth={Math.max(...sizes.map(({ width }) => width))}
+      deviceHeight={Math.max(...sizes.map(({ height }) => height))}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}

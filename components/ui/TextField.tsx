@@ -34,7 +34,7 @@ export function TextField(props: TextFieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 self-stretch px-3 py-2.5 font-regular text-lead text-text web:outline-none web:placeholder:text-muted ${input.multiline ? 'min-h-20 web:[field-sizing:content]' : ''}`}
+          className={`min-w-0 flex-1 self-stretch px-3 py-2.5 font-regular text-lead text-text web:outline-none web:placeholder-shown:text-text ${input.multiline ? 'min-h-20 web:[field-sizing:content]' : ''}`}
         />
         {trailing}
       </View>

@@ -1,5 +1,6 @@
 export const form = {
   unsaved: 'Unsaved changes',
+  blank: 'Not saved yet',
   upToDate: 'All saved',
   invalid: 'Correct the fields in red before saving.',
   savedPublished: 'Saved and published.',
@@ -49,7 +50,7 @@ export const fields = {
   outOf: '{{value}} out of {{limits.relevance.max}}',
   unlockMinutes: 'Solution after',
   status: 'Solution status',
-  statementPlaceholder: 'Paste or type the statement. A formula goes between two $.',
+  statementPlaceholder: 'Paste or type the statement. Write a formula as $x^2$.',
   instructionsPlaceholder: 'For example: no calculator, justify each step.',
   solutionPlaceholder: 'Paste or type the solution, numbered like the statement: 1), 2)…',
   introPlaceholder: 'What the handout revises, and the main things to remember.',

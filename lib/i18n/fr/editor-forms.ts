@@ -1,5 +1,6 @@
 export const form = {
   unsaved: 'Modifications non enregistrées',
+  blank: 'Pas encore enregistré',
   upToDate: 'Tout est enregistré',
   invalid: 'Corrige les champs en rouge avant d’enregistrer.',
   savedPublished: 'Enregistré et publié.',
@@ -50,7 +51,7 @@ export const fields = {
   outOf: '{{value}} sur {{limits.relevance.max}}',
   unlockMinutes: 'Corrigé après',
   status: 'État du corrigé',
-  statementPlaceholder: 'Colle ou écris l’énoncé. Une formule va entre deux $.',
+  statementPlaceholder: 'Colle ou écris l’énoncé. Une formule s’écrit $x^2$.',
   instructionsPlaceholder: 'Par exemple : sans calculatrice, justifie chaque étape.',
   solutionPlaceholder: 'Colle ou écris le corrigé, avec les numéros de l’énoncé : 1), 2)…',
   introPlaceholder: 'Ce que la fiche fait réviser, et l’essentiel à retenir.',

@@ -4,10 +4,10 @@ import { FormPage } from '@/components/panels/editor/forms/FormPage';
 import { LockNotice } from '@/components/panels/editor/forms/LockNotice';
 import { Opening } from '@/components/panels/editor/forms/Opening';
 import { gradeOptions, optionsOf, subjectOptions } from '@/components/panels/editor/forms/options';
+import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { LESSON_FORM, lessonValuesOf } from '@/core/editor/catalogue-forms';
-import { LIMITS } from '@/core/limits';
 import type { Lesson } from '@/core/schemas/lesson';
 import { TRACKS } from '@/core/schemas/school';
 import { useAllSubjects } from '@/hooks/editor/useCatalogue';
@@ -41,12 +41,7 @@ function LessonForm({ opened }: { opened: Opened<Lesson> }) {
   return (
     <FormPage {...page} newer={stored && <LessonRow lesson={stored} />}>
       <LockNotice lock={page.lock} />
-      <FormText
-        {...text}
-        name="title"
-        label={t('editor:fields.title')}
-        limit={LIMITS.titleLength}
-      />
+      <TitleField {...text} name="title" />
       <FieldRow>
         <FormSelect
           {...place}

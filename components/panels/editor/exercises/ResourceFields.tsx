@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FormSelect } from '@/components/domain/forms/FormSelect';
 import { FormText } from '@/components/domain/forms/FormText';
 import { optionsOf } from '@/components/panels/editor/forms/options';
+import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
@@ -46,12 +47,7 @@ export function ResourceFields({ form: { control }, readOnly }: ExerciseFieldsPr
               options={optionsOf(RESOURCE_TYPES, (type) => t(`resources.type.${type}`))}
               disabled={readOnly}
             />
-            <FormText
-              {...{ control, readOnly }}
-              name={`resources.${index}.title`}
-              label={t('editor:fields.title')}
-              limit={LIMITS.titleLength}
-            />
+            <TitleField {...{ control, readOnly }} name={`resources.${index}.title`} />
           </FieldRow>
           <FormText
             {...{ control, readOnly }}

@@ -3,6 +3,7 @@ import { FormText } from '@/components/domain/forms/FormText';
 import { MarkupField } from '@/components/panels/editor/forms/MarkupField';
 import { MarkupFindings } from '@/components/panels/editor/forms/MarkupFindings';
 import { optionsOf } from '@/components/panels/editor/forms/options';
+import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/limits';
@@ -23,12 +24,7 @@ export function StatementFields(props: ExerciseFieldsProps & { reports: Exercise
   return (
     <>
       <PlaceFields form={form} readOnly={readOnly} />
-      <FormText
-        {...text}
-        name="title"
-        label={t('editor:fields.title')}
-        limit={LIMITS.titleLength}
-      />
+      <TitleField {...text} name="title" />
       <MarkupField
         getValues={form.getValues}
         {...text}

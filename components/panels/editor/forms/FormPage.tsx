@@ -38,8 +38,8 @@ export function FormPage(props: Props) {
   const { columns } = useLayout();
   const exists = opened.stored !== null;
   const outdated = forms.filter((form) => form.outdated);
-  const restingState = lock ? t('editor:list.readOnly') : t('editor:form.upToDate');
-  const unsaved = forms.some((form) => form.unsaved);
+  const atRest = exists ? 'upToDate' : 'blank';
+  const state = forms.some((form) => form.unsaved) ? 'unsaved' : atRest;
   const previewTitle = (
     <Text level={2} size="caption" tone="muted">
       {t('editor:form.preview')}
@@ -49,7 +49,7 @@ export function FormPage(props: Props) {
   return (
     <ConsolePage
       title={t(`editor:${kind}.${lock ? 'view' : exists ? 'edit' : 'new'}`)}
-      detail={unsaved ? t('editor:form.unsaved') : exists ? restingState : ''}
+      detail={lock && state !== 'unsaved' ? t('editor:list.readOnly') : t(`editor:form.${state}`)}
       back={back ?? sectionRoute(`${kind}s`)}
       actions={
         save && (

@@ -1,13 +1,12 @@
 import { FormSelect } from '@/components/domain/forms/FormSelect';
-import { FormText } from '@/components/domain/forms/FormText';
 import { FormPage } from '@/components/panels/editor/forms/FormPage';
 import { LockNotice } from '@/components/panels/editor/forms/LockNotice';
 import { MarkupField } from '@/components/panels/editor/forms/MarkupField';
 import { Opening } from '@/components/panels/editor/forms/Opening';
 import { gradeOptions, subjectOptions } from '@/components/panels/editor/forms/options';
+import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Toggle } from '@/components/ui/Toggle';
-import { LIMITS } from '@/core/limits';
 import type { FilledHandout } from '@/core/schemas/handout';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 import { useHandoutEditor } from '@/hooks/editor/useHandoutEditor';
@@ -64,12 +63,7 @@ function HandoutForm({ opened }: { opened: Opened<FilledHandout> }) {
           hint={isPlaced && !lock ? t('editor:handout.placed') : undefined}
         />
       </FieldRow>
-      <FormText
-        {...text}
-        name="title"
-        label={t('editor:fields.title')}
-        limit={LIMITS.titleLength}
-      />
+      <TitleField {...text} name="title" />
       <MarkupField
         getValues={form.getValues}
         {...text}

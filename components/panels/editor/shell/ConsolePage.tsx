@@ -33,7 +33,7 @@ interface Props {
 
 export function ConsolePage({ title, detail, back, actions, notice, aside, children }: Props) {
   const t = useEditorTexts();
-  const { sideBar } = useLayout();
+  const { sideBar, largeTitle } = useLayout();
   const offline = useOffline();
   const buttons = actions && (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">{actions}</View>
@@ -58,7 +58,7 @@ export function ConsolePage({ title, detail, back, actions, notice, aside, child
                 />
               )}
               <View className="mr-2 flex-1">
-                <Text level={1} size={sideBar ? 'heading' : 'title'} numberOfLines={2}>
+                <Text level={1} size={largeTitle ? 'heading' : 'title'} numberOfLines={2}>
                   {title}
                 </Text>
                 {detail !== undefined && (
