@@ -2,11 +2,20 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/generated/', '**/.expo/', '**/expo-env.d.ts', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/generated/',
+    '**/.expo/',
+    '**/expo-env.d.ts',
+    '.cache/',
+    'test-results/',
+  ]),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
+      // Playwright reads a fixture's needs from its first parameter, even when it has none.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'prefer-const': 'error',
       'object-shorthand': 'error',
       // TypeScript and the layers check already resolve every import, and far faster.

@@ -14,13 +14,17 @@ initializeApp({ projectId: DEV_PROJECT });
 export const db = getFirestore();
 export const auth = getAuth();
 
+/** Firestore's answer while a function that the last test left running holds a document. */
+const LOCKED = 409;
+
+async function remove(address: string, triesLeft = 5) {
+  const response = await fetch(address, { method: 'DELETE' });
+  if (response.status === LOCKED && triesLeft > 0) return remove(address, triesLeft - 1);
+  if (!response.ok) throw new Error(`${address} answered ${await response.text()}`);
+}
+
 export async function emptyEmulators() {
   const project = `emulator/v1/projects/${DEV_PROJECT}`;
-  for (const address of [
-    `http://${env.FIRESTORE_EMULATOR_HOST}/${project}/databases/(default)/documents`,
-    `http://${env.FIREBASE_AUTH_EMULATOR_HOST}/${project}/accounts`,
-  ]) {
-    const response = await fetch(address, { method: 'DELETE' });
-    if (!response.ok) throw new Error(`${address} answered ${await response.text()}`);
-  }
+  await remove(`http://${env.FIRESTORE_EMULATOR_HOST}/${project}/databases/(default)/documents`);
+  await remove(`http://${env.FIREBASE_AUTH_EMULATOR_HOST}/${project}/accounts`);
 }

@@ -11,10 +11,10 @@ import { APP_URL } from '@/test/support/addresses';
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = candidates.find((file) => existsSync(file));
   if (found) return found;
   throw new Problem('Chromium is missing. Install it, or set CHROMIUM_PATH to it or to Chrome.');
