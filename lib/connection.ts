@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { createStore } from 'zustand/vanilla';
 
 import { MINUTE, SECOND } from '@/core/time';
+import { watchSignal } from '@/lib/device/network';
 
 /** What the latest requests say of the network. A phone can be "connected" and reach nothing. */
 export const connection = createStore(() => ({ offline: false, slowRequests: 0 }));
@@ -19,10 +19,8 @@ export function noteOutcome(answered: boolean, { toFunctions = false } = {}): vo
 
 /** Calls back when the phone gets a network again. Returns the way to stop. */
 export function watchNetwork(onConnected: () => void): () => void {
-  // Left on, the library's own test would spend the student's data on an outside host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) noteOutcome(false);
+  return watchSignal((connected) => {
+    if (!connected) noteOutcome(false);
     else if (connection.getState().offline) onConnected();
   });
 }
