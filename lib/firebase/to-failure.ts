@@ -39,14 +39,14 @@ const KINDS: Record<string, FailureKind> = {
 };
 
 /** Some outcomes of a call share a code, and only the SDK's message tells them apart. */
-const KINDS_BY_MESSAGE: Record<string, FailureKind> = {
+const KINDS_BY_MESSAGE: [RegExp, FailureKind][] = [
   // No answer, or one cut short, rather than a crash.
-  'internal [0]': 'unreachable',
-  'Response is not valid JSON object.': 'unreachable',
+  [/^(internal \[0\]|Response is not valid JSON object\.)$/, 'unreachable'],
   // Said by the host of a function that is not deployed as it should be: no verdict on the request.
-  'not-found [404]': 'unexpected',
-  'permission-denied [403]': 'unexpected',
-};
+  [/^(not-found \[404\]|permission-denied \[403\])$/, 'unexpected'],
+  // Firestore's own crash, which has the code of a request that got no answer.
+  [/^Request failed with error: (An i|I)nternal error/, 'unexpected'],
+];
 
 export function toFailure(cause: unknown): Failure {
   const { data: error } = firebaseErrorSchema.safeParse(cause);
@@ -55,6 +55,6 @@ export function toFailure(cause: unknown): Failure {
   const reason = error.details?.reason ?? REFUSALS[error.code];
   if (reason) return new Failure('refused', { reason, cause });
 
-  const kind = KINDS_BY_MESSAGE[error.message] ?? KINDS[error.code] ?? 'unexpected';
-  return new Failure(kind, { cause });
+  const byMessage = KINDS_BY_MESSAGE.find(([message]) => message.test(error.message))?.[1];
+  return new Failure(byMessage ?? KINDS[error.code] ?? 'unexpected', { cause });
 }

@@ -90,6 +90,11 @@ test.each([
   expect((await failureOf('Firestore', error(status, { message: 'No.' }))).kind).toBe(kind);
 });
 
+test('Firestore’s crash is unexpected, not a lack of network', async () => {
+  const crash = error(500, { message: 'Internal error encountered.' });
+  expect((await failureOf('Firestore', crash)).kind).toBe('unexpected');
+});
+
 test('each failure that a function throws reaches the app as it was', async () => {
   const kinds = ['not-allowed', 'signed-out', 'not-found', 'unexpected'] as const;
   for (const sent of [
