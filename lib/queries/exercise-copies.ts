@@ -15,12 +15,15 @@ const nameOf = (id: string) => `exercise:${id}`;
 export const exerciseKeyOf = (id: string) => ['exercise', id];
 export const LISTS = 'exercises';
 
-export function restoreExercise({ storage }: Sources, id: string) {
-  return storage.copy.read(nameOf(id), copySchema);
+export async function restoreExercises({ storage }: Sources, ids: string[]) {
+  const copies = await storage.copy.readMany(ids.map(nameOf), copySchema);
+  if (!copies.includes(undefined)) return copies;
+  const earned = await storage.earned.readMany(ids.map(nameOf), copySchema);
+  return copies.map((copy, index) => (copy === undefined ? earned[index] : copy));
 }
 
-export function restoreExercises({ storage }: Sources, ids: string[]) {
-  return storage.copy.readMany(ids.map(nameOf), copySchema);
+export async function restoreExercise(sources: Sources, id: string) {
+  return (await restoreExercises(sources, [id]))[0];
 }
 
 export async function restoreList(sources: Sources, name: string) {
@@ -50,13 +53,24 @@ export function keepExercise({ queries, storage }: Sources, id: string, latest: 
   return storage.copy.write(nameOf(id), latest);
 }
 
+function findInMemory(sources: Sources, id: string) {
+  return (
+    findInLists(sources, id) ?? sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id))
+  );
+}
+
+/** A solution is read beside its statement, which must last as long as it does. */
+export async function keepAsEarned(sources: Sources, id: string): Promise<void> {
+  const known = findInMemory(sources, id) ?? (await restoreExercise(sources, id));
+  if (known) await sources.storage.earned.write(nameOf(id), known);
+}
+
 const COUNTS = 'counts';
 
 /** The counts as the student's own view, like or mark left them. */
 export async function keepCounts(sources: Sources, id: string, counts: Counts): Promise<void> {
   sources.queries.setQueryData([COUNTS, id], counts);
-  const opened = sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id));
-  const known = findInLists(sources, id) ?? opened ?? (await restoreExercise(sources, id));
+  const known = findInMemory(sources, id) ?? (await restoreExercise(sources, id));
   if (known) await keepExercise(sources, id, { ...known, ...counts });
 }
 

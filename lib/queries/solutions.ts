@@ -1,6 +1,7 @@
 import { asFailure } from '@/core/failure';
 import { type EarnedSolution, earnedSolutionSchema } from '@/core/schemas/solution';
 
+import { keepAsEarned } from './exercise-copies';
 import { queryWithCopy, type Sources } from './stored-query';
 
 const keyOf = (exerciseId: string) => ['solution', exerciseId];
@@ -16,18 +17,22 @@ async function fetchSolution({ server, queries }: Sources, exerciseId: string) {
   return earned && answer?.state !== 'locked' ? { ...earned, status: 'pending' as const } : earned;
 }
 
+async function store(sources: Sources, exerciseId: string, solution: EarnedSolution | null) {
+  if (!solution) return;
+  await sources.storage.earned.write(nameOf(exerciseId), solution);
+  await keepAsEarned(sources, exerciseId);
+}
+
 /** Null while the server has none to give, which is not worth storing. */
 export function solutionQuery(sources: Sources, exerciseId: string) {
   const { earned } = sources.storage;
   return queryWithCopy(keyOf(exerciseId), () => fetchSolution(sources, exerciseId), {
     restore: () => earned.read(nameOf(exerciseId), earnedSolutionSchema),
-    async keep(solution) {
-      if (solution) await earned.write(nameOf(exerciseId), solution);
-    },
+    keep: (solution) => store(sources, exerciseId, solution),
   });
 }
 
 export function keepSolution(sources: Sources, exerciseId: string, solution: EarnedSolution) {
   sources.queries.setQueryData(keyOf(exerciseId), solution);
-  return sources.storage.earned.write(nameOf(exerciseId), solution);
+  return store(sources, exerciseId, solution);
 }
