@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { LESSON_FORM } from '@/core/editor/catalogue-forms';
+import { EXERCISE_FORM } from '@/core/editor/exercise-form';
+import { HANDOUT_FORM } from '@/core/editor/handout-form';
+import { SOLUTION_FORM } from '@/core/editor/solution-form';
 import { identitySchema } from '@/core/schemas/credentials';
 import { exerciseSchema } from '@/core/schemas/exercise';
 import { filledHandoutSchema } from '@/core/schemas/handout';
@@ -15,7 +19,10 @@ import { V1, WAITING_ID } from '@/test/fixtures/released-formats';
 
 import { createPhoneDisk } from './phone-disk';
 
-const texts = Object.entries(V1.phone).map(([key, entry]) => [key, JSON.stringify(entry)]);
+const texts = Object.entries({ ...V1.phone, ...V1.editorDrafts }).map(([key, entry]) => [
+  key,
+  JSON.stringify(entry),
+]);
 const disk = withBudget(createPhoneDisk(Object.fromEntries(texts)).mount());
 
 const storedUnder = (start: string) =>
@@ -48,3 +55,12 @@ test.each([
   expect(opened).not.toEqual([]);
   expect(opened).toMatchObject(storedUnder(`${owner}:${shelf}:${name}`));
 });
+
+test.each([EXERCISE_FORM, SOLUTION_FORM, HANDOUT_FORM, LESSON_FORM])(
+  'version 1’s unsaved $name form opens whole',
+  async ({ name, shape }) => {
+    const [key, { value }] = Object.entries(V1.editorDrafts).find(([each]) => each.endsWith(name));
+    const stored = await storageOf(disk, 'diallo').kept.read(key.split(':kept:')[1], shape);
+    expect(stored).toEqual(value);
+  },
+);
