@@ -24,7 +24,6 @@ export function usePhoneSignIn() {
   const [code, setCode] = useState('');
   const [sent, setSent] = useState<{ number: string; formatted: string; resendAt: number }>();
   const [refused, setRefused] = useState<Refusal>();
-  const [undelivered] = useState(() => new Set<string>());
 
   /** A refusal is shown in the form; any other failure becomes a toast. */
   async function attempt(send: () => Promise<void>): Promise<void> {
@@ -35,27 +34,16 @@ export function usePhoneSignIn() {
     });
   }
 
-  async function askForCode(number: string): Promise<void> {
-    try {
-      await requestPhoneCode(firebase, number);
-      undelivered.delete(number);
-    } catch (error) {
-      const { reason } = asFailure(error);
-      if (reason === 'sms-unavailable') undelivered.add(number);
-      if (reason !== 'sms-too-soon') throw error;
-      // The server also counts a message that failed, which must not pass for one on its way.
-      if (undelivered.has(number)) throw refusal('sms-unavailable');
-      // No new code is coming, but the last may still serve, as after a reply that was lost.
-      setRefused(reason);
-    }
-  }
-
   const sendCode = useAction(() =>
     attempt(async () => {
       const { readMobileNumber } = await loadPart(import('@/core/phone/mobile-number'));
       const phone = readMobileNumber(typedNumber, country);
       if (!phone) throw refusal('phone-invalid');
-      await askForCode(phone.number);
+      await requestPhoneCode(firebase, phone.number).catch((error: unknown) => {
+        if (asFailure(error).reason !== 'sms-too-soon') throw error;
+        // No new code is coming, but the last may still serve, as after a reply that was lost.
+        setRefused('sms-too-soon');
+      });
       setCode('');
       setSent({
         ...phone,

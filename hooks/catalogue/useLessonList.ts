@@ -7,8 +7,13 @@ import { useAccount } from '@/hooks/account/AccountProvider';
 import { type Load, useLoad } from '@/hooks/useLoad';
 import { lessonExercisesQuery } from '@/lib/queries/exercises';
 
-export function useLessonExercises(lessonId: string, wanted = true): Load<Exercise[]> {
-  const { data: read, ...load } = useLoad(lessonExercisesQuery(useAccount(), lessonId), wanted);
+export function useLessonExercises(
+  lessonId: string,
+  wanted = true,
+  freshness?: { staleTime: number },
+): Load<Exercise[]> {
+  const query = { ...lessonExercisesQuery(useAccount(), lessonId), ...freshness };
+  const { data: read, ...load } = useLoad(query, wanted);
   // An exercise read again since may have moved to another lesson.
   const data = useMemo(() => read?.filter((each) => each.lessonId === lessonId), [read, lessonId]);
   return { ...load, data };

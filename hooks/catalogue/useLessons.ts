@@ -6,8 +6,8 @@ import { useAccount } from '@/hooks/account/AccountProvider';
 import { joinLoads, type Load, useLoad } from '@/hooks/useLoad';
 import { lessonQuery, lessonsQuery, subjectsQuery } from '@/lib/queries/catalogue';
 
-export function useLessons(grade: Grade) {
-  return useLoad(lessonsQuery(useAccount(), grade));
+export function useLessons(grade: Grade, freshness?: { staleTime: number }) {
+  return useLoad({ ...lessonsQuery(useAccount(), grade), ...freshness });
 }
 
 export function useLesson(id: string | undefined) {

@@ -9,6 +9,9 @@ import { useHandout } from '@/hooks/handouts/useHandouts';
 import { useWork } from '@/hooks/work/useWork';
 import { exerciseRoute, handoutRoute, lessonRoute } from '@/lib/links/routes';
 
+/** Choosing the next step is not worth the data of reading a whole lesson again. */
+const AS_LAST_READ = { staleTime: Infinity };
+
 interface NextStep {
   to: 'exercise' | 'lesson' | 'nextLesson' | 'handout' | 'home';
   route: string;
@@ -25,8 +28,8 @@ export function useNextStep(exercise: Exercise, handoutId?: string): NextStep | 
   const done = (exerciseId: string) => isDone(work, exerciseId);
   const handout = useHandout(handoutId);
   const inHandout = handoutId !== undefined && handout.data !== null;
-  const siblings = useLessonExercises(lessonId, !inHandout);
-  const lessons = useLessons(grade);
+  const siblings = useLessonExercises(lessonId, !inHandout, AS_LAST_READ);
+  const lessons = useLessons(grade, AS_LAST_READ);
 
   if (inHandout) {
     if (!handout.data && !handout.failure) return undefined;

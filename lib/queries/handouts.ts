@@ -6,6 +6,7 @@ import { fetchExercises } from '@/lib/firebase/catalogue';
 import { fetchHandout, fetchHandouts } from '@/lib/firebase/handouts';
 
 import { keepExercises, LISTS as EXERCISE_LISTS, restoreList } from './exercise-copies';
+import { readList } from './exercises';
 import { findListed, queryWithCopy, type Sources, storedQuery } from './stored-query';
 
 const LISTS = 'handouts';
@@ -32,7 +33,8 @@ export function handoutQuery({ storage, server, queries }: Sources, id: string) 
 /** The published ones, in no set order. Restored whole or not at all, since they are counted. */
 export function handoutExercisesQuery(sources: Sources, handoutId: string, ids: string[]) {
   const list = [EXERCISE_LISTS, 'handout', handoutId];
-  return queryWithCopy([...list, ...ids], () => fetchExercises(sources.server, ids), {
+  const fetch = () => readList(sources, fetchExercises(sources.server, ids));
+  return queryWithCopy([...list, ...ids], fetch, {
     restore: () => restoreList(sources, list.join(':')),
     keep: (exercises) => keepExercises(sources, exercises, list.join(':')),
   });

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { type ListRenderItem, View } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 
 import { ExerciseCard } from '@/components/domain/exercise/ExerciseCard';
 import { GradeBadge } from '@/components/domain/grade/GradeBadge';
 import { CardList } from '@/components/domain/listing/CardList';
 import { ListControls } from '@/components/domain/listing/ListControls';
 import { NothingMatches } from '@/components/domain/listing/NothingMatches';
+import { useUpcomingStatements } from '@/components/domain/markup/useUpcomingStatements';
 import { DeadEnd } from '@/components/domain/screen/DeadEnd';
 import { Header } from '@/components/domain/screen/Header';
 import { Pending } from '@/components/domain/screen/Pending';
@@ -19,11 +20,7 @@ import { useLesson } from '@/hooks/catalogue/useLessons';
 import { useWarmExercisePage } from '@/hooks/exercise/useWarmExercisePage';
 import { useDoneCount } from '@/hooks/work/useWork';
 
-const renderCard: ListRenderItem<Exercise> = ({ item }) => (
-  <View className="pb-3">
-    <ExerciseCard exercise={item} />
-  </View>
-);
+const renderCard: ListRenderItem<Exercise> = ({ item }) => <ExerciseCard exercise={item} />;
 
 function Tally({ exercises }: { exercises: Exercise[] }) {
   const { t } = useTranslation();
@@ -44,6 +41,7 @@ export function LessonPanel({ id }: { id: string }) {
   const { all, total, shown, controls } = useLessonList(id);
   const title = lesson?.title ?? t('catalogue.lesson');
   useWarmExercisePage(total > 0);
+  useUpcomingStatements(shown);
 
   function emptyState() {
     if (!all.data) return <Pending load={all} height={87} count={5} />;

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SearchHitCard } from '@/components/domain/exercise/SearchHitCard';
 import { CardList } from '@/components/domain/listing/CardList';
@@ -32,11 +31,7 @@ export function SearchResults({ search }: { search: Search }) {
         request={search.request}
         data={results.data}
         keyExtractor={({ exercise }) => exercise.id}
-        renderItem={({ item }) => (
-          <View className="pb-3">
-            <SearchHitCard hit={item} onOpen={search.noteOpenedHit} />
-          </View>
-        )}
+        renderItem={({ item }) => <SearchHitCard hit={item} onOpen={search.noteOpenedHit} />}
         ListHeaderComponent={
           <Text size="caption" tone="muted" aria-live="polite" className="min-h-[30px] pb-3">
             {searching ? t('search.searching') : total > 0 && t('search.results', { count: total })}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { HandoutCover } from '@/components/domain/handouts/HandoutCover';
+import { useUpcomingStatements } from '@/components/domain/markup/useUpcomingStatements';
 import { DeadEnd } from '@/components/domain/screen/DeadEnd';
 import { Header } from '@/components/domain/screen/Header';
 import { Pending } from '@/components/domain/screen/Pending';
@@ -27,6 +28,7 @@ export function HandoutPanel({ id }: { id: string }) {
   const total = exercises.length;
   const open = (exerciseId: string) => router.navigate(exerciseRoute(exerciseId, id));
   useWarmExercisePage(total > 0);
+  useUpcomingStatements(remaining);
 
   return (
     <Screen

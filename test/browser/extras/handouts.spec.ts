@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { keyOf } from '@/lib/storage/format';
 import {
@@ -103,4 +103,18 @@ test('a handout once opened works offline, and one partly stored shows no false 
     await network.restore();
     await expect(shown(page, '1/3 terminés')).toBeVisible();
   });
+});
+
+test('a handout’s rows do not move when its intro is typeset', async ({ page }) => {
+  const held: Route[] = [];
+  await page.route(/\.html$/, (route) => held.push(route));
+  await startAt(page, '/handout/fiche');
+  const before = await card(page, 'Quotient').boundingBox();
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].fallback();
+  await expect(shown(page, 'Tout le chapitre')).toBeHidden();
+  await expect(markup(page, 'Introduction')).toContainText('Tout le chapitre');
+  const after = await card(page, 'Quotient').boundingBox();
+  expect(Math.abs(after!.y - before!.y)).toBeLessThan(4);
 });

@@ -106,14 +106,19 @@ test('a list keeps its filters, its sort and its place after Back', async ({ pag
       likeCount: 100 - rank,
     })),
   );
+  // A browser that is never idle must still draw the cards that come into sight.
+  await page.addInitScript('requestIdleCallback = () => 1');
   await startAt(page, `/lesson/${lesson.id}`);
+  await filterBy(page, ['Avancé'], 'Aucun exercice');
+  await button(page, 'Effacer les filtres').click();
   await filterBy(page, ['Difficile'], 'Voir 50 exercices');
   await sortBy(page, 'Plus aimés');
 
   const far = card(page, 'Numéro 50.');
-  while ((await far.count()) === 0) {
+  await expect(async () => {
     await exerciseCards(page).evaluateAll((cards) => cards.at(-1)?.scrollIntoView(false));
-  }
+    expect(await far.count()).toBe(1);
+  }).toPass({ intervals: [50], timeout: 30_000 });
   await far.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   for (const goBack of [() => button(page, 'Retour').click(), () => page.goBack()]) {
