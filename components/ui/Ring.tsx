@@ -20,7 +20,7 @@ export function Ring({ seconds, secondsLeft, color, trackColor, children }: Prop
         duration={seconds}
         initialRemainingTime={secondsLeft}
         size={50}
-        strokeWidth={5.5}
+        strokeWidth={6.5}
         trailStrokeWidth={5}
         strokeLinecap="butt"
         colors={trackColor}

@@ -6,7 +6,7 @@ export const exercise = {
   notFound: 'Exercise not found',
   withdrawn: 'An exercise that you worked on has been withdrawn.',
   done: 'Done',
-  markedDone: 'Exercise done. Well done!',
+  markedDone: 'Exercise done. Good work!',
   undo: 'Undo',
   like: 'Like',
   share: 'Share',
