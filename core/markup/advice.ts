@@ -14,12 +14,13 @@ const INSTEAD: [names: RegExp, advice: string][] = [
     'écris un tableau Markdown (| a | b |) ou \\begin{array} dans une formule.',
   ],
   [/^(includegraphics|figure)$/, 'ajoute l’image comme figure, ![légende](figure:…).'],
+  [/^oe$/i, 'écris œ.'],
   [/^(eq|page)?ref$/, 'écris le numéro lui-même, comme (1).'],
   [/^(href|url)$/, 'écris le lien [texte](https://…), hors de toute formule.'],
   [/^(tablvar|variations|Rnode|ncline|tkzTab[A-Za-z]*)$/, VARIATIONS],
   [/^((small|med|big)skip|par|newline|linebreak|newpage|vspace)$/, 'laisse une ligne vide.'],
   [
-    /^(center|centering|flush(left|right)|minipage|multicols|noindent|hfill|hspace|q?quad|setlength|document(class)?|usepackage)$/,
+    /^(center|centering|flush(left|right)|minipage|multicols|noindent|hfill|hspace|q?quad|setlength|sisetup|document(class)?|usepackage)$/,
     'supprime cette commande, la mise en page est automatique.',
   ],
 ];

@@ -1,5 +1,6 @@
 import { LIMITS } from '@/core/limits';
 import { scanSource, sourceInPlace } from '@/core/markup/scan/scan';
+import { plainBullets } from './text/bullets';
 import { renderProse } from '@/core/markup/text/prose';
 import type { MarkupReport } from './protocol';
 
@@ -13,7 +14,7 @@ export function renderMarkup(source: string): RenderedMarkup {
   const text = source.replace(/^\uFEFF/, '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
   if (text.length > LIMITS.markupLength) return refuseLongText(text);
 
-  const scan = scanSource(text.normalize('NFC'));
+  const scan = scanSource(plainBullets(text.normalize('NFC')));
   const prose = renderProse(scan);
   return {
     html: prose.html,

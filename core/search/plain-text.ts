@@ -7,6 +7,7 @@ import { plainForms } from '@/core/markup/tex/pasted';
 import { translateTex } from '@/core/markup/tex/translate';
 import { parseTex } from '@/core/markup/tex/tree';
 import { Typesetter } from '@/core/markup/tex/typeset';
+import { plainBullets } from '@/core/markup/text/bullets';
 import { renderProse } from '@/core/markup/text/prose';
 
 import { plainFormulaOf } from './plain-formula';
@@ -27,7 +28,8 @@ function isQuotable({ flow, html }: Piece): boolean {
 
 /** A statement as one line of readable text: what the renderer shows, less the layout. */
 export function plainTextOf(markup: string): string {
-  const scan = scanSource(markup.replace(/\r\n?/g, '\n').normalize('NFC'), new PlainTypesetter());
+  const source = plainBullets(markup.replace(/\r\n?/g, '\n').normalize('NFC'));
+  const scan = scanSource(source, new PlainTypesetter());
   const pieces = scan.pieces.map((piece) => (isQuotable(piece) ? piece : { ...piece, html: ' ' }));
   const text = renderProse({ ...scan, pieces })
     .html.replace(/<\/?(?:a|code|em|s|span|strong)\b[^>]*>/g, '')

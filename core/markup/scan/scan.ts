@@ -11,6 +11,7 @@ import { readLink } from './links';
 import { readPicture } from './pictures';
 import { matchAt, type Found, type Piece, type Tools } from './piece';
 import { fillSlots, slotFor } from './slots';
+import { readTexProse } from './tex-prose';
 import { readVariationTable } from './variation-tables';
 
 export type Scan = {
@@ -27,6 +28,7 @@ const READERS = [
   readFormula,
   readVariationTable,
   readEnvironment,
+  readTexProse,
   readCommand,
   readPicture,
   readLink,
@@ -34,7 +36,7 @@ const READERS = [
 ];
 
 /** A line end, or a character that a piece may start with. */
-const LANDMARK = /\((?=\$)|[\\$`![>\p{Cc}\p{Co}\uFDD0\uFDD1\uFFFD]/gu;
+const LANDMARK = /\((?=\$)|[\\$`![>~\p{Cc}\p{Co}\uFDD0\uFDD1\uFFFD]/gu;
 
 export const sourceInPlace = (source: string) =>
   `<code class="problem">${escapeHtml(source)}</code>`;

@@ -5,6 +5,9 @@ import { writeUnit } from './units';
 
 const NUMBER = /^([-+]?)(\d*)(?:[.,](\d+))?(?:[eEdD]\+?(-?\d+))?$/;
 
+/** In 6,02.10^{23} the point multiplies. */
+const TIMES_TEN = /\.10\^\{?([-+]?\d+)\}?$/;
+
 const groupThousands = (digits: string) =>
   [...digits]
     .map((digit, at) => (at > 0 && (digits.length - at) % 3 === 0 ? `\\,${digit}` : digit))
@@ -15,7 +18,9 @@ const groupDecimals = (digits: string) =>
 
 /** Writes 12345.6e3 as 12 345,6 × 10³. Anything else is left to read as a formula. */
 function writeNumber(nodes: TexNode[], { math }: Call): string {
-  const typed = writeTex(nodes).replace(/\\[, ]|[ ~]|\{(,)\}/g, '$1');
+  const typed = writeTex(nodes)
+    .replace(/\\[, ]|[ ~]|\{(,)\}/g, '$1')
+    .replace(TIMES_TEN, 'e$1');
   const [matched, sign = '', whole = '', decimals, exponent] = NUMBER.exec(typed) ?? [];
   if (!matched)
     return math(nodes.map((node) => (node === '.' ? ',' : node))).replace('+-', '\\pm ');

@@ -9,10 +9,11 @@ import type { Notations } from './notation';
 import { PASTED_ROOT } from './pasted';
 import { QUANTITIES } from './quantities';
 import { SCRIPTS } from './scripts';
+import { isSet } from './sets';
 import { checkLength, SIZE_LIMITS } from './size-limits';
 import { SYSTEMS } from './systems';
 import { joinTex, type TexNode } from './tree';
-import { LETTER, MATH_SIGN, readLetters, WORDS } from './words';
+import { LETTER, MATH_SIGN, readLetters, readLinkWord, WORDS } from './words';
 
 /** These yield mathematics, also when they are met among words. */
 const MATH_NOTATIONS: Notations = {
@@ -37,8 +38,8 @@ const ANY_MODE_NOTATIONS: Notations = {
 export const translateTex = math;
 
 function math(nodes: TexNode[]): string {
-  const atoms = walk(nodes, math, (command, cursor) => {
-    if (command === ' ') return '';
+  const atoms = walk(nodes, mathGroup, (command, cursor) => {
+    if (command === ' ') return readLinkWord(cursor);
     if (/^\d$/.test(command)) return readNumber(command, cursor);
     if (LETTER.test(command)) return readLetters(command, cursor);
     const notation = MATH_NOTATIONS[command] ?? ANY_MODE_NOTATIONS[command];
@@ -49,7 +50,7 @@ function math(nodes: TexNode[]): string {
 }
 
 function text(nodes: TexNode[]): string {
-  const atoms = walk(nodes, text, (command, cursor) => {
+  const atoms = walk(nodes, textGroup, (command, cursor) => {
     const call = { command, cursor, math, text };
     if (command === '$') return amongWords(math(cursor.until('$', '$')));
     if (command === '\\(') return amongWords(math(cursor.until('\\(', '\\)')));
@@ -65,6 +66,12 @@ function text(nodes: TexNode[]): string {
   return joinTex(atoms);
 }
 
+type WriteGroup = (...place: Parameters<typeof isSet>) => string;
+
+const mathGroup: WriteGroup = (nodes, before, next) =>
+  isSet(nodes, before, next) ? `{\\{${math(nodes)}\\}}` : `{${math(nodes)}}`;
+const textGroup: WriteGroup = (nodes) => `{${text(nodes)}}`;
+
 const amongWords = (formula: string) => `{$${formula}$}`;
 
 const spacePercent = (atom: string, index: number, atoms: string[]) =>
@@ -72,13 +79,13 @@ const spacePercent = (atom: string, index: number, atoms: string[]) =>
 
 function walk(
   nodes: TexNode[],
-  group: (nodes: TexNode[]) => string,
+  group: WriteGroup,
   token: (token: string, cursor: TexCursor) => string,
 ): string[] {
   const cursor = new TexCursor(nodes);
   const atoms: string[] = [];
   for (let node = cursor.next(); node !== undefined; node = cursor.next()) {
-    const atom = typeof node === 'string' ? token(node, cursor) : `{${group(node)}}`;
+    const atom = typeof node === 'string' ? token(node, cursor) : group(node, atoms, cursor.peek());
     if (atom) atoms.push(atom);
   }
   return atoms;

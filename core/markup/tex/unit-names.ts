@@ -18,7 +18,7 @@ export const PREFIXES = table(`
 export const UNITS = table(`
   metre=m meter=m gram=g gramme=g kilogram=kg tonne=t dalton=Da atomicmassunit=u
   second=s seconde=s minute=min hour=h heure=h day=j jour=j year=an
-  mole=mol litre=L liter=L hectare=ha angstrom=Å astronomicalunit=ua
+  mole=mol litre=L liter=L hectare=ha angstrom=Å astronomicalunit=ua clight=c
   kelvin=K celsius=°C degreeCelsius=°C degree=° arcminute=' arcsecond='' radian=rad steradian=sr
   newton=N pascal=Pa joule=J watt=W hertz=Hz electronvolt=eV calorie=cal
   ampere=A volt=V coulomb=C farad=F henry=H siemens=S tesla=T weber=Wb

@@ -2,11 +2,21 @@ import type { TexCursor } from './cursor';
 import { named, type Notation, type Notations } from './notation';
 
 export const LETTER = /^[a-zA-ZÀ-ÖØ-öø-ÿŒœ]$/;
+const LINK_WORD = /^(ou|et|si|donc|avec|pour|alors|soit|car|où)$/;
 
 /** Reads the letters that start with `first`. With an accent they are a word, not a product. */
 export function readLetters(first: string, cursor: TexCursor): string {
   const letters = first + cursor.takeWhile(LETTER).join('');
   return /^[a-zA-Z]+$/.test(letters) ? letters : `{\\text{${letters}}}`;
+}
+
+/** Reads the word after a space in `x = 2 ou x = 3`, which LaTeX would draw as 2oux. */
+export function readLinkWord(cursor: TexCursor): string {
+  const letters = cursor.takeWhile(LETTER);
+  const word = letters.join('');
+  if (LINK_WORD.test(word) && cursor.peek() === ' ') return `\\text{ ${word} }`;
+  cursor.putBack(letters);
+  return '';
 }
 
 const words =

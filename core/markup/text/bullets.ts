@@ -7,7 +7,12 @@ const BULLET = /^[-–*•]\s+/;
 /** In "- 5 + x" the dash is a minus; in "- 5 boules rouges" it is a bullet. */
 const CALCULATION = /^[-–*]\s+(\d[\d,.]*[a-z]?|[a-z]|\([^)]*\))[²³]?\s*([-+–−=<>×*/^(]|$)/;
 
-const isItem = (text: string) => BULLET.test(text) && !CALCULATION.test(text);
+/** A word processor's bullets. The first five are private signs of its Symbol and Wingdings fonts. */
+const PASTED_BULLET = /^([ \t]*)(?:[\uF076\uF0A7\uF0B7\uF0D8\uF0FC▪●◦➢➤❖](?=[ \t])|[o·](?=\t))/gm;
+
+export const plainBullets = (text: string) => text.replace(PASTED_BULLET, '$1•');
+
+export const isItem = (text: string) => BULLET.test(text) && !CALCULATION.test(text);
 
 /** Unlike Markdown's, this list ends at the first line that is neither an item nor indented. */
 function list(state: StateBlock, start: number, end: number, silent: boolean): boolean {

@@ -10,19 +10,21 @@ export type Label = {
 };
 
 const SENTENCE = String.raw`(?=\s+(?:\p{Lu}\p{Ll}|\p{Lu}[’']|À|[a-h]\)))`;
+/** Also a formula's slot or words in lower case, but not the "x = 3" of "2- x = 3". */
+const WORDS = String.raw`(?:${SENTENCE}|(?=\s+(?:\uFDD0|(?:\p{L}[\s’'])?\p{L}{2,}(?:[\s,:]|$))))`;
 const GAP = String.raw`(?=[\s*]|$)`;
-const LETTER = String.raw`(?:\(?(?:[a-z]|[ivx]{2,4})\)${GAP}|[a-h]\)|[a-h]\.${GAP}|[a-h][-/]${SENTENCE})`;
-const SUB_NUMBER = String.raw`(?:[.-]\d{1,2}){1,2}(?:\)|[.-]${GAP}|${SENTENCE})`;
-const STYLE = String.raw` ?[°º]? ?\)|[°º]?\.(?:${GAP}|(?=[a-h][.)]|\p{Lu}\p{Ll}))|[°º]/|(?:[°º/]| ?[-–])${SENTENCE}`;
+const LETTER = String.raw`(?:\(?(?:[a-z]|[ivx]{2,4})\)${GAP}|[a-h]\)|[a-h]\.${GAP}|[a-h][-/]${WORDS})`;
+const SUB_NUMBER = String.raw`(?:[.-]\d{1,2}){1,2}(?:\)|[.-]${GAP}|${SENTENCE}|(?= +\uFDD0))`;
+const STYLE = String.raw` ?[°º]? ?\)|[°º]?\.(?:${GAP}|(?=[a-h][.)]|\p{Lu}\p{Ll}))|[°º][-/]|[-–/]${WORDS}|[-/](?=${LETTER})|(?:[°º]| [-–])${SENTENCE}`;
 
 const NUMBERED = new RegExp(
   String.raw`^(\d{1,2})(?:(${SUB_NUMBER}|[a-h]\))|(${STYLE})(\s*${LETTER})?)`,
   'u',
 );
-const SPELT_OUT = /^Question\s(\d{1,2})\b()(\s?[.:)]|(?=\*|$))/;
+const SPELT_OUT = /^(?:Question\s|Q(?=\d+[.)]))(\d{1,2})\b()(\s?[.:)]|(?=\*|$))/;
 const LETTERED = new RegExp(`^(?!\\([d-z]\\))${LETTER}`, 'u');
 
-/** Reads the 1), 1., 1°), 1.2., a) or 2) a) that starts a line, in bold or not. */
+/** Reads the 1), 1., 1°), 1.2., 1-, Q1., a) or 2) a) that starts a line, in bold or not. */
 export function readLabel(line: string): Label | undefined {
   const bare = line.replace(/^\*\*/, '');
   const [text, number, subNumber, style = '.', letter] =
