@@ -43,9 +43,11 @@ export async function openMarkupPage(page: Page) {
   await expect.poll(() => last('ready')).toBeDefined();
 
   let revision = 0;
-  async function show(block: Partial<MarkupBlock>, fontScale = 1) {
+  async function show(texts: Partial<MarkupBlock> | Partial<MarkupBlock>[], fontScale = 1) {
     revision += 1;
-    const blocks: MarkupBlock[] = [{ key: 'text', source: '', look: 'card', ...block }];
+    const blocks: MarkupBlock[] = [texts]
+      .flat()
+      .map((text) => ({ key: 'text', source: '', look: 'card', ...text }));
     await send({ type: 'show', revision, content: { blocks, fontScale, texts: TEXTS } });
     await expect.poll(() => last('drawn')?.revision).toBe(revision);
     return last('drawn').reports;
