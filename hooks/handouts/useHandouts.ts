@@ -5,7 +5,8 @@ import type { Grade } from '@/core/schemas/school';
 import { useAccount } from '@/hooks/account/AccountProvider';
 import { usePublishedIds, useSubjects } from '@/hooks/catalogue/useLessons';
 import { joinLoads, type Load, useLoad } from '@/hooks/useLoad';
-import { handoutExercisesQuery, handoutQuery, handoutsQuery } from '@/lib/queries/handouts';
+import { handoutExercisesQuery } from '@/lib/queries/exercises';
+import { handoutQuery, handoutsQuery } from '@/lib/queries/handouts';
 
 interface OpenedHandout {
   handout: Handout;

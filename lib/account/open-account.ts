@@ -8,9 +8,10 @@ import { deviceClock as clock } from '@/lib/device/clock';
 import { randomId } from '@/lib/device/random-id';
 import { workServerOf } from '@/lib/firebase/attempts';
 import type { Server } from '@/lib/firebase/server';
-import { exerciseKeyOf, keepCounts, keepExercise } from '@/lib/queries/exercise-copies';
+import { exerciseKeyOf, keepExercise } from '@/lib/queries/exercise-copies';
+import { keepCounts } from '@/lib/queries/exercise-counts';
 import { keepSolution } from '@/lib/queries/solutions';
-import { createQueryClient } from '@/lib/queries/stored-query';
+import { createQueryClient } from '@/lib/queries/sources';
 import type { AccountStorage } from '@/lib/storage/account-storage';
 import { outboxStorageOf, restoreWork } from '@/lib/storage/work-storage';
 

@@ -11,7 +11,8 @@ import {
   fetchSubjects,
 } from '@/lib/firebase/catalogue';
 
-import { queryWithCopy, type Sources, storedQuery } from './stored-query';
+import type { Sources } from './sources';
+import { queryWithCopy, storedQuery } from './stored-query';
 
 const subjectsSchema = z.array(subjectSchema);
 const lessonsSchema = z.array(lessonSchema);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { type Counts, type Exercise, exerciseSchema } from '@/core/schemas/exercise';
+import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
 
-import { findListed, type Sources } from './stored-query';
+import { findListed, type Sources } from './sources';
 
 // An exercise is stored once, whichever list brought it, and a stored list holds only ids.
 // So every exercise of a list opens offline, and a correction shows in every list.
@@ -53,32 +53,14 @@ export function keepExercise({ queries, storage }: Sources, id: string, latest: 
   return storage.copy.write(nameOf(id), latest);
 }
 
-function findInMemory(sources: Sources, id: string) {
-  return (
-    findInLists(sources, id) ?? sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id))
-  );
+/** From memory, else from the phone. */
+export async function findKnown(sources: Sources, id: string) {
+  const opened = sources.queries.getQueryData<Exercise | null>(exerciseKeyOf(id));
+  return findInLists(sources, id) ?? opened ?? restoreExercise(sources, id);
 }
 
 /** A solution is read beside its statement, which must last as long as it does. */
 export async function keepAsEarned(sources: Sources, id: string): Promise<void> {
-  const known = findInMemory(sources, id) ?? (await restoreExercise(sources, id));
+  const known = await findKnown(sources, id);
   if (known) await sources.storage.earned.write(nameOf(id), known);
-}
-
-const COUNTS = 'counts';
-
-/** The counts as the student's own view, like or mark left them. */
-export async function keepCounts(sources: Sources, id: string, counts: Counts): Promise<void> {
-  sources.queries.setQueryData([COUNTS, id], counts);
-  const known = findInMemory(sources, id) ?? (await restoreExercise(sources, id));
-  if (known) await keepExercise(sources, id, { ...known, ...counts });
-}
-
-/** Called before a read, so that its answer cannot undo the counts that overtake it. */
-export function watchCounts({ queries }: Sources): (exercise: Exercise) => Exercise {
-  const before = new Set(queries.getQueriesData({ queryKey: [COUNTS] }).map(([, each]) => each));
-  return (exercise) => {
-    const counts = queries.getQueryData<Counts>([COUNTS, exercise.id]);
-    return before.has(counts) ? exercise : { ...exercise, ...counts };
-  };
 }

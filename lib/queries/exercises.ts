@@ -10,11 +10,12 @@ import {
   restoreExercise,
   restoreExercises,
   restoreList,
-  watchCounts,
 } from './exercise-copies';
-import { queryWithCopy, type Sources } from './stored-query';
+import { watchCounts } from './exercise-counts';
+import type { Sources } from './sources';
+import { queryWithCopy } from './stored-query';
 
-export async function readList(sources: Sources, reading: Promise<Exercise[]>) {
+async function readList(sources: Sources, reading: Promise<Exercise[]>) {
   const withLatestCounts = watchCounts(sources);
   return (await reading).map(withLatestCounts);
 }
@@ -25,13 +26,26 @@ async function readExercise(sources: Sources, id: string) {
   return exercise && withLatestCounts(exercise);
 }
 
+/** Restored whole or not at all, since its exercises are counted. */
+function wholeListCopy(sources: Sources, key: string[]) {
+  const name = key.join(':');
+  return {
+    restore: () => restoreList(sources, name),
+    keep: (exercises: Exercise[]) => keepExercises(sources, exercises, name),
+  };
+}
+
 export function lessonExercisesQuery(sources: Sources, lessonId: string) {
   const key = [LISTS, 'lesson', lessonId];
   const fetch = () => readList(sources, fetchLessonExercises(sources.server, lessonId));
-  return queryWithCopy(key, fetch, {
-    restore: () => restoreList(sources, key.join(':')),
-    keep: (exercises) => keepExercises(sources, exercises, key.join(':')),
-  });
+  return queryWithCopy(key, fetch, wholeListCopy(sources, key));
+}
+
+/** The published ones, in no set order. */
+export function handoutExercisesQuery(sources: Sources, handoutId: string, ids: string[]) {
+  const key = [LISTS, 'handout', handoutId];
+  const fetch = () => readList(sources, fetchExercises(sources.server, ids));
+  return queryWithCopy([...key, ...ids], fetch, wholeListCopy(sources, key));
 }
 
 /** Those of the ids that are published, in no set order. Offline, those that the phone has. */

@@ -2,12 +2,10 @@ import { z } from 'zod';
 
 import { type FilledHandout, filledHandoutSchema } from '@/core/schemas/handout';
 import type { Grade } from '@/core/schemas/school';
-import { fetchExercises } from '@/lib/firebase/catalogue';
 import { fetchHandout, fetchHandouts } from '@/lib/firebase/handouts';
 
-import { keepExercises, LISTS as EXERCISE_LISTS, restoreList } from './exercise-copies';
-import { readList } from './exercises';
-import { findListed, queryWithCopy, type Sources, storedQuery } from './stored-query';
+import { findListed, type Sources } from './sources';
+import { storedQuery } from './stored-query';
 
 const LISTS = 'handouts';
 const listSchema = z.array(filledHandoutSchema);
@@ -28,14 +26,4 @@ export function handoutQuery({ storage, server, queries }: Sources, id: string) 
     initialData: () => findListed<FilledHandout>(queries, LISTS, id),
     initialDataUpdatedAt: 1,
   };
-}
-
-/** The published ones, in no set order. Restored whole or not at all, since they are counted. */
-export function handoutExercisesQuery(sources: Sources, handoutId: string, ids: string[]) {
-  const list = [EXERCISE_LISTS, 'handout', handoutId];
-  const fetch = () => readList(sources, fetchExercises(sources.server, ids));
-  return queryWithCopy([...list, ...ids], fetch, {
-    restore: () => restoreList(sources, list.join(':')),
-    keep: (exercises) => keepExercises(sources, exercises, list.join(':')),
-  });
 }

@@ -3,7 +3,7 @@ import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { CallableRequest } from '@/core/callables';
 import { MINUTE, SECOND } from '@/core/time';
 
-import type { Sources } from './stored-query';
+import type { Sources } from './sources';
 
 const SEARCHES = 'search';
 

@@ -2,7 +2,8 @@ import { asFailure } from '@/core/failure';
 import { type EarnedSolution, earnedSolutionSchema } from '@/core/schemas/solution';
 
 import { keepAsEarned } from './exercise-copies';
-import { queryWithCopy, type Sources } from './stored-query';
+import type { Sources } from './sources';
+import { queryWithCopy } from './stored-query';
 
 const keyOf = (exerciseId: string) => ['solution', exerciseId];
 const nameOf = (exerciseId: string) => `solution:${exerciseId}`;
