@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormText } from '@/components/domain/forms/FormText';
@@ -9,14 +8,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { LIMITS } from '@/core/limits';
 import { REPORT_REASONS } from '@/core/schemas/report';
 import type { ReportForm } from '@/hooks/exercise/useReport';
-import { validationMessage } from '@/lib/i18n/messages';
+import { useField } from '@/hooks/useField';
 
 export function ReportSheet({ control, send, isOpen, close }: ReportForm) {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: 'reason' });
+  const { value, onChange, error } = useField({ control, name: 'reason' });
   return (
     <Sheet
       open={isOpen}
@@ -24,11 +20,7 @@ export function ReportSheet({ control, send, isOpen, close }: ReportForm) {
       onClose={close}
       footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}
     >
-      <FieldFrame
-        label={t('report.reasonLabel')}
-        labelHidden
-        error={validationMessage(fieldState.error?.message)}
-      >
+      <FieldFrame label={t('report.reasonLabel')} labelHidden error={error}>
         <RadioList
           label={t('report.reasonLabel')}
           options={REPORT_REASONS.map((reason) => ({

@@ -1,7 +1,7 @@
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { Select, type SelectProps } from '@/components/ui/Select';
-import { validationMessage } from '@/lib/i18n/messages';
+import { useField } from '@/hooks/useField';
 
 import type { FormFieldProps } from './FormText';
 
@@ -11,16 +11,6 @@ export function FormSelect<Values extends FieldValues, Output>(
   props: Props & FormFieldProps<Values, Output>,
 ) {
   const { control, name, ...rest } = props;
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <Select
-      value={value}
-      onChange={onChange}
-      error={validationMessage(fieldState.error?.message)}
-      {...rest}
-    />
-  );
+  const { value, onChange, error } = useField({ control, name });
+  return <Select value={value} onChange={onChange} error={error} {...rest} />;
 }

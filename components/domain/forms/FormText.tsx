@@ -1,12 +1,7 @@
-import {
-  type FieldPath,
-  type FieldValues,
-  useController,
-  type UseControllerProps,
-} from 'react-hook-form';
+import type { FieldPath, FieldValues, UseControllerProps } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { validationMessage } from '@/lib/i18n/messages';
+import { useField } from '@/hooks/useField';
 
 export type FormFieldProps<Values extends FieldValues, Output> = Pick<
   UseControllerProps<Values, FieldPath<Values>, Output>,
@@ -22,10 +17,7 @@ export function FormText<Values extends FieldValues, Output>(
   props: Props & FormFieldProps<Values, Output>,
 ) {
   const { control, name, limit, ...rest } = props;
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, error } = useField({ control, name });
   const text = String(value ?? '');
   return (
     <TextField
@@ -33,7 +25,7 @@ export function FormText<Values extends FieldValues, Output>(
       value={text}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={validationMessage(fieldState.error?.message)}
+      error={error}
       counter={limit ? `${text.length}/${limit}` : undefined}
       {...rest}
     />

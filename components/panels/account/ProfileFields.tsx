@@ -1,4 +1,4 @@
-import { type Control, useController } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSelect } from '@/components/domain/forms/FormSelect';
@@ -6,14 +6,11 @@ import { FormText } from '@/components/domain/forms/FormText';
 import { GradePicker } from '@/components/domain/grade/GradePicker';
 import { TRACKS } from '@/core/schemas/school';
 import type { ProfileInput } from '@/core/schemas/user';
-import { validationMessage } from '@/lib/i18n/messages';
+import { useField } from '@/hooks/useField';
 
 export function ProfileFields({ control, hint }: { control: Control<ProfileInput>; hint: string }) {
   const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: 'grade' });
+  const { value, onChange, error } = useField({ control, name: 'grade' });
   return (
     <>
       <FormText
@@ -24,12 +21,7 @@ export function ProfileFields({ control, hint }: { control: Control<ProfileInput
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <GradePicker
-        label={t('setup.grade')}
-        value={value}
-        onChange={onChange}
-        error={validationMessage(fieldState.error?.message)}
-      />
+      <GradePicker label={t('setup.grade')} value={value} onChange={onChange} error={error} />
       <FormSelect
         control={control}
         name="track"
