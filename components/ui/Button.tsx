@@ -1,7 +1,8 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { colorOf, Text } from './Text';
+import { Text } from './Text';
+import { colorOf } from './tones';
 
 const VARIANTS = {
   primary: { box: 'min-h-control bg-brand px-3', tone: 'inverse', size: 'lead' },

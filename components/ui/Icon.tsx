@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { colorOf, type Tone } from './Text';
+import { colorOf, type Tone } from './tones';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import type { Tone } from './Text';
+import type { Tone } from './tones';
 
 interface Props {
   icon: IconName;

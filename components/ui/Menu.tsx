@@ -1,7 +1,8 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { colorOf, Text } from './Text';
+import { Text } from './Text';
+import { colorOf } from './tones';
 
 interface Item {
   icon: IconName;

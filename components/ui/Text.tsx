@@ -1,13 +1,8 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type Accent, accents, colors, type TextSize } from '@/constants/design';
+import type { TextSize } from '@/constants/design';
 
-export type Tone = Accent | 'plain' | 'inverse';
-
-export function colorOf(tone: Tone): string {
-  if (tone === 'plain') return colors.text;
-  return tone === 'inverse' ? colors.surface : accents[tone].color;
-}
+import { colorOf, type Tone } from './tones';
 
 const SIZES: Record<TextSize, string> = {
   caption: 'text-caption leading-caption',

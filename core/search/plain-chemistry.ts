@@ -1,4 +1,4 @@
-import { subscriptOf, superscriptOf } from './scripts';
+import { subscriptOf, superscriptOf } from './plain-scripts';
 
 /** mhchem's notation, in which a digit after a symbol is an index and a closing sign a charge. */
 export function plainChemistryOf(notation: string): string {

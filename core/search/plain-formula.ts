@@ -5,7 +5,7 @@ import { named } from '@/core/markup/tex/notation';
 import { parseTex, type TexNode } from '@/core/markup/tex/tree';
 
 import { plainChemistryOf } from './plain-chemistry';
-import { asOperand, subscriptOf, superscriptOf } from './scripts';
+import { asOperand, subscriptOf, superscriptOf } from './plain-scripts';
 
 type Reading = (argument: () => string, cursor: TexCursor) => string;
 

@@ -5,7 +5,7 @@ import { DEFAULT_SORT, sortExercises } from '@/core/listing/sorts';
 import type { SearchHit } from '@/core/schemas/search';
 
 import type { Match } from './exercise-index';
-import { excerptOf, markText } from './marks';
+import { excerptOf, markText } from './highlights';
 import { rankMatches } from './ranking';
 
 type Listing = Pick<CallableInput<'searchExercises'>, 'filters' | 'sort' | 'page'>;

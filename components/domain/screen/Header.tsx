@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { COLUMN } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { goBack } from '@/lib/links/go-back';
 
 /** The characters that fit beside a chip on the narrowest phone. */
 const LONGEST_HEADING = 11;
@@ -16,11 +16,6 @@ interface Props {
   large?: boolean;
   /** At the far end. */
   children?: ReactNode;
-}
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function Header({ title, large, children }: Props) {

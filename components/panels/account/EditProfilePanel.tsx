@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { goBack, Header } from '@/components/domain/screen/Header';
+import { Header } from '@/components/domain/screen/Header';
 import { Screen } from '@/components/domain/screen/Screen';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { showToast } from '@/components/ui/toasts';
 import { useProfile } from '@/hooks/account/AccountProvider';
 import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { useGrade } from '@/hooks/catalogue/useGrade';
+import { goBack } from '@/lib/links/go-back';
 
 import { ProfileFields } from './ProfileFields';
 

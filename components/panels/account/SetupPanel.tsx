@@ -2,7 +2,6 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NotYou } from '@/components/domain/NotYou';
 import { Screen } from '@/components/domain/screen/Screen';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { useSession } from '@/hooks/account/useSession';
 import { routeWithinApp } from '@/lib/links/routes';
 
+import { NotYou } from './NotYou';
 import { ProfileFields } from './ProfileFields';
 
 export function SetupPanel() {

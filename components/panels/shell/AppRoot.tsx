@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { type ComponentProps, useState } from 'react';
 
 import { ServicesProvider } from '@/hooks/ServicesProvider';
-import { takeLinkedRoute } from '@/lib/device/incoming-links';
+import { takeLinkedRoute } from '@/lib/links/incoming-links';
 import type { Services } from '@/lib/services';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { NotYou } from '@/components/domain/NotYou';
 import { Header } from '@/components/domain/screen/Header';
 import { Pending } from '@/components/domain/screen/Pending';
 import { Screen } from '@/components/domain/screen/Screen';
+import { NotYou } from '@/components/panels/account/NotYou';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { Failure } from '@/core/failure';
 import { useServices } from '@/hooks/ServicesProvider';
