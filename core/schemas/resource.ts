@@ -6,7 +6,7 @@ import { titleSchema } from './fields';
 
 export const RESOURCE_TYPES = ['pdf', 'link', 'video'] as const;
 
-export const httpsUrlSchema = z
+const httpsUrlSchema = z
   .string('https')
   .trim()
   .max(LIMITS.urlLength, 'https')

@@ -60,7 +60,12 @@ export function usePhoneSignIn() {
   );
 
   return {
-    ...{ country, typedNumber, code, refused, sendCode, verify },
+    country,
+    typedNumber,
+    code,
+    refused,
+    sendCode,
+    verify,
     sentTo: sent?.formatted,
     secondsToResend: useSecondsUntil(sent?.resendAt ?? 0),
     chooseCountry(chosen: PhoneCountry) {

@@ -66,7 +66,15 @@ export function useSearch() {
   }
 
   return {
-    ...{ typed, setTyped, problem, active, request, results, total, searching, remember },
+    typed,
+    setTyped,
+    problem,
+    active,
+    request,
+    results,
+    total,
+    searching,
+    remember,
     offline: unreachable && !answered,
     more: query.hasNextPage ? more : undefined,
     controls: { filters, setFilters, sort, setSort, countWith },

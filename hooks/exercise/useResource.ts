@@ -41,7 +41,9 @@ export function useResource(resource: Resource) {
   const openAnyway = useAction(() => openOutside(resource.url));
 
   return {
-    ...{ state, open, openAnyway },
+    state,
+    open,
+    openAnyway,
     stopPlaying: () => setState('unchecked'),
     explainPlayerError() {
       setState('unchecked');

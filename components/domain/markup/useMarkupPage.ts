@@ -56,7 +56,7 @@ export function useMarkupPage(blocks: MarkupBlock[], onEnlarge: (figure: Enlarge
   // Callers build these afresh at each render; as JSON they change only when their content does.
   const content = JSON.stringify(usePageContent(blocks));
   const figureIds = Object.values(reports ?? {}).flatMap((report) => report.figureIds);
-  const figures = JSON.stringify(useFigures([...new Set(figureIds)]));
+  const figures = JSON.stringify(useFigures(figureIds));
 
   // Sent before the app paints, so that the page works at the same time.
   useLayoutEffect(() => {

@@ -2,7 +2,7 @@ export const exercise = {
   title: 'Exercise',
   statement: 'Statement',
   instructions: 'Instructions',
-  relevance: 'Relevance: {{value}} out of 5',
+  relevance: 'Relevance: {{value}} out of {{limits.relevance.max}}',
   notFound: 'Exercise not found',
   withdrawn: 'An exercise that you worked on has been withdrawn.',
   done: 'Done',

@@ -2,7 +2,7 @@ export const exercise = {
   title: 'Exercice',
   statement: 'Énoncé',
   instructions: 'Consignes',
-  relevance: 'Pertinence : {{value}} sur 5',
+  relevance: 'Pertinence : {{value}} sur {{limits.relevance.max}}',
   notFound: 'Exercice introuvable',
   withdrawn: 'Un exercice sur lequel tu as travaillé a été retiré.',
   done: 'Terminé',

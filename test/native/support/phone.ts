@@ -18,7 +18,7 @@ export async function wait(milliseconds = 10 * STEP) {
 const emit = (event: string, payload?: unknown) =>
   act(async () => void DeviceEventEmitter.emit(event, payload));
 
-export const nativeViews = (type: string) => screen.root.findAll((node) => node.type === type);
+const nativeViews = (type: string) => screen.root.findAll((node) => node.type === type);
 
 export const setAppState = (state: string) => emit('appStateDidChange', { app_state: state });
 

@@ -8,7 +8,7 @@ import type { Clock } from '@/core/work/clock';
 
 export const UNLOCK_SECONDS = 120;
 export const EXERCISE_IDS = ['tangente', 'pendule', 'dosage'] as const;
-export const SOLUTION = { text: 'On trouve six.', status: 'verified' };
+const SOLUTION = { text: 'On trouve six.', status: 'verified' };
 
 export type ModelServer = ReturnType<typeof createModelServer>;
 

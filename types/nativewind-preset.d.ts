@@ -1,4 +1,4 @@
-// These ship without types.
+// It ships without types.
 declare module 'nativewind/preset' {
   const preset: import('tailwindcss').Config;
   export default preset;
