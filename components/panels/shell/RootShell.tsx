@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { fonts } from '@/constants/design';
 import { useSession } from '@/hooks/account/useSession';
+import { pressWithSpace } from '@/lib/device/space-key';
 
 import { STACK_OPTIONS } from './stack-options';
 
@@ -24,6 +25,7 @@ export function RootShell() {
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
+  useEffect(() => pressWithSpace(), []);
 
   if (!ready) return null;
   return (

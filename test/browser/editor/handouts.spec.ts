@@ -28,7 +28,7 @@ test('a handout is written, filled, ordered and published on a small phone', asy
 
   await button(page, 'Retirer Exercice deux').click();
   await button(page, 'Monter Exercice trois').click();
-  await publishSwitch(page).click();
+  await publishSwitch(page).press('Space');
   await saveAndRead(page, 'Corrige les problèmes du texte');
   await fill(page, { Introduction: 'Retiens $\\frac{1}{2}$.' });
   await saveAndRead(page, 'Enregistré et publié.');
