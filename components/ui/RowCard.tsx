@@ -7,18 +7,20 @@ import { Text } from './Text';
 import { Tile, type TileProps } from './Tile';
 
 interface Props {
-  tile: TileProps;
+  tile?: TileProps;
   title: string;
   detail: string;
-  onPress(): void;
   /** Goes under the detail: a progress bar, badges. */
   children?: ReactNode;
+  /** Goes before the chevron. */
+  trailing?: ReactNode;
 }
 
-export function RowCard({ tile, title, detail, onPress, children }: Props) {
+/** What a row shows, for a parent that lays it out in a line. */
+export function RowContent({ tile, title, detail, children, trailing }: Props) {
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-3">
-      <Tile {...tile} />
+    <>
+      {tile && <Tile {...tile} />}
       <View className="flex-1 gap-1">
         <Text strong size="lead">
           {title}
@@ -28,7 +30,16 @@ export function RowCard({ tile, title, detail, onPress, children }: Props) {
         </Text>
         {children}
       </View>
+      {trailing}
       <Icon name="chevron-forward" size={18} tone="muted" />
+    </>
+  );
+}
+
+export function RowCard({ onPress, ...content }: Props & { onPress(): void }) {
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3">
+      <RowContent {...content} />
     </Card>
   );
 }

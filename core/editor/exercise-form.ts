@@ -41,7 +41,10 @@ export type ExerciseValues = z.infer<typeof shape>;
 /** The subject and the grade only serve to find the lesson. */
 export function exerciseRequestOf(values: ExerciseValues): z.input<typeof exerciseInputSchema> {
   const { subjectId, grade, unlockMinutes, ...sent } = values;
-  return { ...sent, unlockMinutes: typedNumber(unlockMinutes) };
+  return {
+    ...sent,
+    unlockMinutes: typedNumber(unlockMinutes.replace(/(min(ute)?s?|mn)\.?\s*$/i, '')),
+  };
 }
 
 export const EXERCISE_FORM: FormModel<ExerciseValues, ExerciseInput> = {

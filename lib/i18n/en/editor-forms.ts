@@ -71,6 +71,7 @@ export const statusHints = {
 export const verdict = {
   willBeVoided: 'With this change, the solution will need verifying again.',
   pending: 'The solution is waiting to be verified.',
+  draft: 'This solution is a draft: its author must first send it for verifying.',
   given: 'Verified on {{date, datetime(dateStyle: long)}}.',
 };
 
@@ -106,6 +107,7 @@ export const findings = {
   show: 'Show',
   problems_one: '{{count}} problem to correct before students see this text.',
   problems_other: '{{count}} problems to correct before students see this text.',
+  saveAsDraft: 'To save it without fixing it yet, choose “Draft”.',
   steps_one: 'The student sees it all at once. Number it 1), 2)… to open it a question at a time.',
   steps_other: 'The student opens the {{count}} questions one by one.',
 };

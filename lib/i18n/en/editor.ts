@@ -64,6 +64,7 @@ export const subject = {
   deleteWarning: 'A subject can be deleted only if it has no lesson and no handout.',
   deleted: 'Subject deleted.',
   position: 'Position {{order}}',
+  allExist: 'Every subject has been created',
   empty: 'No subjects yet',
   emptyHint: 'Start here: a subject, then its lessons, then their exercises.',
 };

@@ -72,6 +72,7 @@ export const statusHints = {
 export const verdict = {
   willBeVoided: 'Avec ce changement, le corrigé sera de nouveau à vérifier.',
   pending: 'Le corrigé attend sa vérification.',
+  draft: 'Ce corrigé est un brouillon : son auteur doit d’abord le passer à « À vérifier ».',
   given: 'Vérifié le {{date, datetime(dateStyle: long)}}.',
 };
 
@@ -107,6 +108,7 @@ export const findings = {
   show: 'Voir',
   problems_one: '{{count}} problème à corriger avant que les élèves voient ce texte.',
   problems_other: '{{count}} problèmes à corriger avant que les élèves voient ce texte.',
+  saveAsDraft: 'Pour l’enregistrer sans le corriger tout de suite, choisis « Brouillon ».',
   steps_one:
     'L’élève voit tout d’un coup. Numérote 1), 2)… pour qu’il avance question par question.',
   steps_other: 'L’élève ouvre les {{count}} questions une à une.',

@@ -65,6 +65,7 @@ export const subject = {
   deleteWarning: 'Une matière se supprime seulement si elle n’a ni leçon ni fiche.',
   deleted: 'Matière supprimée.',
   position: 'Position {{order}}',
+  allExist: 'Toutes les matières sont créées',
   empty: 'Pas encore de matière',
   emptyHint: 'Commence ici : une matière, puis ses leçons, puis leurs exercices.',
 };

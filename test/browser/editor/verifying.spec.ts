@@ -44,6 +44,9 @@ test('a verdict on text that has changed is refused until it is read again', asy
   await button(page, 'Marquer vérifié').click();
   await expect(toast(page, 'Le corrigé est vérifié.')).toBeVisible();
   await expectStored(`exercises/${id}`, { answerKeyStatus: 'verified' });
+
+  await page.goto(`/editor/verify/${id}`);
+  await expect(shown(page, 'Vérifié le')).toBeVisible();
 });
 
 test('reports are grouped, oldest first; any editor writes a missing solution or dismisses one', async ({

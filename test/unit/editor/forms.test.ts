@@ -12,11 +12,14 @@ test.each([
   ['1', 1],
   [' 60 ', 60],
   ['05', 5],
+  ['10 min', 10],
+  ['15mn ', 15],
+  ['5 Minutes', 5],
 ])('« %s » minutes are %i', (text, minutes) => {
   expect(withMinutes(text).data?.unlockMinutes).toBe(minutes);
 });
 
-test.each(['', '0', '61', '2,5', '1e1', '0x10', 'dix'])(
+test.each(['', '0', '61', '2,5', '1e1', '0x10', 'dix', '1 h', '1 min 30'])(
   '« %s » minutes get their message',
   (text) => {
     expect(withMinutes(text).error?.issues).toMatchObject([

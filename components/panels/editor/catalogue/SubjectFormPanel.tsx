@@ -4,6 +4,8 @@ import { FormPage } from '@/components/panels/editor/forms/FormPage';
 import { LockNotice } from '@/components/panels/editor/forms/LockNotice';
 import { Opening } from '@/components/panels/editor/forms/Opening';
 import { subjectOptions } from '@/components/panels/editor/forms/options';
+import { ConsolePage } from '@/components/panels/editor/shell/ConsolePage';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Text } from '@/components/ui/Text';
 import { missingSubjects, SUBJECT_FORM, subjectValuesOf } from '@/core/editor/catalogue-forms';
@@ -27,6 +29,13 @@ function SubjectForm({ opened }: { opened: Opened<Subject> }) {
   });
   const newer = <Text strong>{t('editor:subject.position', { order: form.latest.order })}</Text>;
 
+  if (!stored && missing.length === 0) {
+    return (
+      <ConsolePage title={t('editor:subject.new')} back={page.back}>
+        <EmptyState icon="grid-outline" title={t('editor:subject.allExist')} />
+      </ConsolePage>
+    );
+  }
   return (
     <FormPage {...page} newer={newer}>
       <LockNotice lock={page.lock} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { VerdictNotice } from '@/components/panels/editor/queues/VerdictNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 import type { ExerciseEditor } from '@/hooks/editor/useExerciseEditor';
@@ -18,7 +19,7 @@ export function ExerciseNotices({ editor }: { editor: ExerciseEditor }) {
 
   if (voided) return <Notice icon="time-outline" text={t('editor:verdict.willBeVoided')} />;
   if (!stored || exercise.unsaved || solution.unsaved || save.busy) return null;
-  const { status, verifiedAt } = stored.solution ?? {};
+  const status = stored.solution?.status;
   return (
     <>
       {wasNew && (
@@ -39,13 +40,7 @@ export function ExerciseNotices({ editor }: { editor: ExerciseEditor }) {
           action={{ label: t('editor:verify.action'), onPress: () => verdict.run(stored) }}
         />
       )}
-      {tab === 'solution' && !!verifiedAt && (
-        <Notice
-          icon="shield-checkmark"
-          accent="success"
-          text={t('editor:verdict.given', { date: new Date(verifiedAt) })}
-        />
-      )}
+      {tab === 'solution' && status === 'verified' && <VerdictNotice solution={stored.solution} />}
     </>
   );
 }

@@ -16,6 +16,7 @@ interface Props {
 export function SolutionFields({ form, report, readOnly }: Props) {
   const t = useEditorTexts();
   const { control, values } = form;
+  const mustBeDraft = !!report?.problems.length && values.status !== 'draft';
   return (
     <>
       <MarkupField
@@ -35,7 +36,9 @@ export function SolutionFields({ form, report, readOnly }: Props) {
         name="status"
         label={t('editor:fields.status')}
         options={optionsOf(SOLUTION_STATUSES, (status) => t(`editor:statuses.${status}`))}
-        hint={t(`editor:statusHints.${values.status}`)}
+        hint={t(
+          mustBeDraft ? 'editor:findings.saveAsDraft' : `editor:statusHints.${values.status}`,
+        )}
         disabled={readOnly}
         className="max-w-[400px]"
       />

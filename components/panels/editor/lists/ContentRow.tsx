@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useLayout } from '@/components/panels/editor/shell/useLayout';
-import { Icon } from '@/components/ui/Icon';
+import { RowContent } from '@/components/ui/RowCard';
 import { Text } from '@/components/ui/Text';
-import { Tile, type TileProps } from '@/components/ui/Tile';
+import type { TileProps } from '@/components/ui/Tile';
 
 import { StateBadges, type StateProps } from './StateBadges';
 
@@ -24,6 +24,7 @@ interface Props extends StateProps {
 export function ContentRow(props: Props) {
   const { tile, title, detail, route, checkbox, error, children, ...state } = props;
   const { columns } = useLayout();
+  const badges = <StateBadges {...state} />;
   return (
     <View className="overflow-hidden rounded-card border border-border bg-surface">
       <View className="flex-row">
@@ -33,26 +34,18 @@ export function ContentRow(props: Props) {
           onPress={() => router.navigate(route)}
           className="flex-1 flex-row items-center gap-3 p-3 active:bg-muted-tint web:-outline-offset-4"
         >
-          {!checkbox && <Tile {...tile} />}
-          <View className={`flex-1 gap-x-3 gap-y-1 ${columns ? 'flex-row items-center' : ''}`}>
-            <View className="shrink grow gap-0.5">
-              <Text strong size="lead">
-                {title}
+          <RowContent
+            {...{ title, detail }}
+            tile={checkbox ? undefined : tile}
+            trailing={columns && badges}
+          >
+            {error && (
+              <Text size="caption" tone="danger">
+                {error}
               </Text>
-              <Text size="caption" tone="muted">
-                {detail}
-              </Text>
-              {error && (
-                <Text size="caption" tone="danger">
-                  {error}
-                </Text>
-              )}
-            </View>
-            <View className="flex-row flex-wrap gap-1.5">
-              <StateBadges {...state} />
-            </View>
-          </View>
-          <Icon name="chevron-forward" size={18} tone="muted" />
+            )}
+            {!columns && badges}
+          </RowContent>
         </Pressable>
       </View>
       {children}

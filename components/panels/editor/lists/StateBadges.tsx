@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Badge } from '@/components/ui/Badge';
 import type { SolutionState } from '@/core/editor/narrowing';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
@@ -18,8 +20,9 @@ export interface StateProps {
 export function StateBadges({ content, solution }: StateProps) {
   const t = useEditorTexts();
   const lock = useLock(content);
+  if (!lock && content.published === undefined) return null;
   return (
-    <>
+    <View className="flex-row flex-wrap gap-1.5">
       {lock && <Badge label={t('editor:list.readOnly')} icon="lock-closed" />}
       {solution && (
         <Badge label={t(`editor:solutionStates.${solution}`)} {...SOLUTION_LOOKS[solution]} />
@@ -28,6 +31,6 @@ export function StateBadges({ content, solution }: StateProps) {
       {content.published === false && (
         <Badge label={t('editor:list.unpublished')} icon="eye-off-outline" />
       )}
-    </>
+    </View>
   );
 }

@@ -12,6 +12,7 @@ import { useReview, useSolvedExercise } from '@/hooks/editor/useReview';
 import { correctionRoute, sectionRoute } from '@/lib/editor/routes';
 
 import { SideBySide } from './SideBySide';
+import { VerdictNotice } from './VerdictNotice';
 
 const QUEUE = sectionRoute('verify');
 
@@ -43,12 +44,14 @@ function Review({ latest }: { latest: WholeExercise }) {
         </>
       }
       notice={
-        changed && (
+        changed ? (
           <Notice
             icon="git-compare-outline"
             text={t('editor:verify.changed')}
             action={{ label: t('editor:verify.readAgain'), onPress: showLatest }}
           />
+        ) : (
+          <VerdictNotice solution={solution} />
         )
       }
     >
