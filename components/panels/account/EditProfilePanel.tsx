@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/domain/screen/Header';
@@ -11,16 +13,24 @@ import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { useGrade } from '@/hooks/catalogue/useGrade';
 import { goBack } from '@/lib/links/go-back';
 
+import { LeaveGuard } from './LeaveGuard';
 import { ProfileFields } from './ProfileFields';
 
 export function EditProfilePanel() {
   const { t } = useTranslation();
   const { ownGrade, lookAt } = useGrade();
+  const [saved, setSaved] = useState(false);
   const { control, save } = useProfileForm(useProfile(), () => {
     lookAt(ownGrade);
     showToast({ message: t('profile.saved') });
-    goBack();
+    setSaved(true);
   });
+  const { isDirty } = useFormState({ control });
+
+  // Only once the guard has stood down.
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
 
   return (
     <Screen
@@ -36,6 +46,7 @@ export function EditProfilePanel() {
       <ScrollBody>
         <ProfileFields control={control} hint={t('profile.workStays')} />
       </ScrollBody>
+      <LeaveGuard unsaved={isDirty && !saved} />
     </Screen>
   );
 }

@@ -66,6 +66,12 @@ export const profile = {
   editTitle: 'Your profile',
   workStays: 'If you change grade, all your work is kept.',
   saved: 'Profile saved.',
+  leave: {
+    title: 'Leave without saving?',
+    warning: 'Your changes will be lost.',
+    stay: 'Stay',
+    confirm: 'Leave anyway',
+  },
   done_one: 'exercise done',
   done_other: 'exercises done',
   unlocked_one: 'solution unlocked',

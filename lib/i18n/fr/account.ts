@@ -67,6 +67,12 @@ export const profile = {
   editTitle: 'Ton profil',
   workStays: 'Si tu changes de classe, tout ton travail est gardé.',
   saved: 'Profil enregistré.',
+  leave: {
+    title: 'Quitter sans enregistrer ?',
+    warning: 'Tes changements seront perdus.',
+    stay: 'Rester',
+    confirm: 'Quitter quand même',
+  },
   done_one: 'exercice terminé',
   done_other: 'exercices terminés',
   unlocked_one: 'corrigé débloqué',

@@ -74,6 +74,15 @@ test('editing the profile changes name, grade and track, and keeps the work', as
   await openTab(page, 'Profil');
   await button(page, 'Modifier').click();
 
+  await page.getByLabel('Ton prénom').fill('Binta');
+  await button(page, 'Retour').click();
+  await button(page, 'Rester').click();
+  await expect(page.getByLabel('Ton prénom')).toHaveValue('Binta');
+  await button(page, 'Retour').click();
+  await button(page, 'Quitter quand même').click();
+  await button(page, 'Modifier').click();
+  await expect(page.getByLabel('Ton prénom')).toHaveValue('Awa');
+
   await page.getByLabel('Ton prénom').fill('  ');
   await button(page, 'Enregistrer').click();
   await expect(shown(page, 'Ton prénom doit avoir de 2 à 40 caractères.')).toBeVisible();
