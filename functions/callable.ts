@@ -10,17 +10,12 @@ import {
 } from '@/core/callables';
 import { Failure, refusal } from '@/core/failure';
 
-import { admittedUser, type Role } from './caller';
+import { admittedUser, type Caller, type Role } from './caller';
 import { toHttpsError } from './https-error';
 
 interface Visitor {
   db: Firestore;
   request: CallableRequest<unknown>;
-}
-
-export interface Caller {
-  db: Firestore;
-  uid: string;
 }
 
 /** A reply before its schema has turned timestamps into milliseconds and dropped unlisted fields. */

@@ -5,6 +5,11 @@ import { type User, userSchema } from '@/core/schemas/user';
 
 import { parseDocument } from './documents';
 
+export interface Caller {
+  db: Firestore;
+  uid: string;
+}
+
 export type Role = User['role'];
 
 /** Twice the default: a burst of one user's calls all want the same quota. */
@@ -24,8 +29,8 @@ export function admittedUser(profile: DocumentSnapshot, role: Role): User {
  * be written behind a deletion that has begun.
  */
 export function transactAs<T>(
-  db: Firestore,
-  { uid, role }: { uid: string; role: Role },
+  role: Role,
+  { db, uid }: Caller,
   work: (transaction: Transaction, user: User) => Promise<T>,
 ): Promise<T> {
   return db.runTransaction(

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { countOf } from './command/count-of';
+import { tallyOf } from './command/count-of';
 import { findEditor, findUser } from './command/people';
 import { openProject } from './command/project';
 import { runCommand } from './command/run-command';
@@ -41,11 +41,11 @@ runCommand(USAGE, async () => {
   const moved = notOwnedBy(own, heir.id);
   await giveTo(db, moved, heir.id);
 
-  const counts = OWNED_KINDS.flatMap((kind) => {
-    const { length } = moved.filter(({ ref }) => ref.parent.id === `${kind}s`);
-    return length > 0 ? countOf(length, kind) : [];
-  });
-  console.log(`Gave ${counts.join(', ') || 'nothing'} to ${heir.displayName} (${to}).`);
+  const tally = tallyOf(
+    OWNED_KINDS,
+    (kind) => moved.filter(({ ref }) => ref.parent.id === `${kind}s`).length,
+  );
+  console.log(`Gave ${tally} to ${heir.displayName} (${to}).`);
   for (const { ref } of notOwnedBy(colleagues, heir.id)) {
     console.log(`${ref.path} stays with the colleague who made it.`);
   }

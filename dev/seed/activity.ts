@@ -11,10 +11,10 @@ import type { People } from './people';
 import {
   chance,
   countsFor,
-  type Progress,
   progressOn,
   SAMPLE_REPORTS,
-  solutionStateOf,
+  type SampleProgress,
+  sampleSolutionOf,
 } from './samples';
 import { setSampleVerdict } from './verdicts';
 
@@ -32,11 +32,11 @@ function addCountsAndDate({ db, batch }: Writing, exercise: Exercise) {
 }
 
 function addVerdict({ batch, ...run }: Writing, { id, answerKeyStatus }: Exercise) {
-  const state = solutionStateOf(id);
+  const state = sampleSolutionOf(id);
   if (answerKeyStatus === 'pending' && state !== 'none') setSampleVerdict(run, batch, id, state);
 }
 
-function attemptFields(exercise: Exercise, progress: Progress) {
+function attemptFields(exercise: Exercise, progress: SampleProgress) {
   const isHalfWorked = progress === 'half-worked';
   const seconds = unlockSecondsOf(exercise) / (isHalfWorked ? 2 : 1);
   const workedAt = daysAgo(isHalfWorked ? 1 : 2 + 12 * chance(exercise.id, 'worked'));

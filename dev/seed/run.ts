@@ -11,14 +11,14 @@ import { Problem } from '@/scripts/runner/problem';
 
 import { addActivity } from './activity';
 import { providePeople } from './people';
-import { solutionStateOf, takesOneMinute } from './samples';
+import { sampleSolutionOf, takesOneMinute } from './samples';
 import { despiteSampleVerdicts } from './verdicts';
 
 function asSample(entry: ExerciseEntry): ExerciseEntry {
   return {
     ...entry,
     fields: takesOneMinute(entry.id) ? { ...entry.fields, unlockMinutes: 1 } : entry.fields,
-    solution: solutionStateOf(entry.id) === 'none' ? undefined : entry.solution,
+    solution: sampleSolutionOf(entry.id) === 'none' ? undefined : entry.solution,
   };
 }
 

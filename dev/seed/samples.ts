@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import type { SolutionState } from '@/core/editor/narrowing';
 import type { Counts, Exercise } from '@/core/schemas/exercise';
 import type { ReportReason } from '@/core/schemas/report';
-import type { Solution } from '@/core/schemas/solution';
 
 import { ONE_MINUTE_EXERCISES, type SAMPLE_PEOPLE } from './accounts';
 
@@ -17,8 +17,6 @@ export function takesOneMinute(exerciseId: string): boolean {
   return ONE_MINUTE_EXERCISES.some(({ id }) => id === exerciseId);
 }
 
-type SolutionState = Solution['status'] | 'none';
-
 /** The lesson that a newcomer opens first shows every label. */
 const CHOSEN_SOLUTIONS: Record<string, SolutionState> = {
   'math-11-derivation-calculs-de-derivees': 'verified',
@@ -28,23 +26,23 @@ const CHOSEN_SOLUTIONS: Record<string, SolutionState> = {
   'math-11-derivation-bassin-du-maraicher': 'none',
 };
 
-export function solutionStateOf(exerciseId: string): SolutionState {
+export function sampleSolutionOf(exerciseId: string): SolutionState {
   const draw = takesOneMinute(exerciseId) ? 1 : chance(exerciseId, 'solution');
   const drawn = draw < 0.04 ? 'none' : draw < 0.12 ? 'pending' : 'verified';
   return CHOSEN_SOLUTIONS[exerciseId] ?? drawn;
 }
 
-export type Progress = 'done' | 'unlocked' | 'half-worked';
+export type SampleProgress = 'done' | 'unlocked' | 'half-worked';
 
-const CHOSEN_PROGRESS: Record<string, Progress> = {
+const CHOSEN_PROGRESS: Record<string, SampleProgress> = {
   'math-11-derivation-calculs-de-derivees': 'done',
   'math-11-derivation-atelier-de-karite': 'unlocked',
   'math-11-derivation-polynome-degre-trois': 'half-worked',
 };
 
 /** How far the Première student has come with an exercise. */
-export function progressOn({ id, grade }: Exercise): Progress | undefined {
-  const hasSolution = ['verified', 'pending'].includes(solutionStateOf(id));
+export function progressOn({ id, grade }: Exercise): SampleProgress | undefined {
+  const hasSolution = ['verified', 'pending'].includes(sampleSolutionOf(id));
   if (grade !== 11 || !hasSolution || takesOneMinute(id)) return undefined;
   const draw = chance(id, 'progress');
   return CHOSEN_PROGRESS[id] ?? (draw < 0.2 ? 'done' : draw < 0.25 ? 'unlocked' : undefined);

@@ -1,7 +1,7 @@
-import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { Solution } from '@/core/schemas/solution';
-import { solutionStatusFields } from '@/functions/content/solution-status';
+import { answerKeyFields, solutionStatusFields } from '@/functions/content/solution-status';
 import type { ExerciseEntry } from '@/scripts/content/catalogue';
 import type { Outcome } from '@/scripts/content/import/outcome';
 import type { ImportRun } from '@/scripts/content/import/receipt';
@@ -15,11 +15,7 @@ export function setSampleVerdict(
 ) {
   const verdict = { ...solutionStatusFields(status, ownerUid), sampleStatus: status };
   batch.update(db.doc(`solutions/${id}`), verdict);
-  batch.update(db.doc(`exercises/${id}`), {
-    answerKeyStatus: status === 'draft' ? 'pending' : status,
-    solutionIsDraft: status === 'draft',
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  batch.update(db.doc(`exercises/${id}`), answerKeyFields(status));
 }
 
 /** The import leaves a verified solution alone, but a made-up verdict must not hold a file back. */

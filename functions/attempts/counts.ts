@@ -4,8 +4,7 @@ import type { Marked } from '@/core/callables';
 import { Failure } from '@/core/failure';
 import type { Attempt } from '@/core/schemas/attempt';
 import { type Counts, countsSchema } from '@/core/schemas/exercise';
-import type { Caller } from '@/functions/callable';
-import { transactAs } from '@/functions/caller';
+import { type Caller, transactAs } from '@/functions/caller';
 import { ifDocumentGone } from '@/functions/documents';
 import { readPublishedExercise } from '@/functions/published-exercise';
 
@@ -20,11 +19,11 @@ export async function moveCount(
   { exerciseId, count }: { exerciseId: string; count: keyof Counts },
   record: (transaction: Transaction) => Promise<number>,
 ): Promise<Marked> {
-  const { db, uid } = caller;
+  const { db } = caller;
   const reference = db.doc(`exercises/${exerciseId}`);
   await readPublishedExercise(db, exerciseId);
 
-  await transactAs(db, { uid, role: 'student' }, async (transaction) => {
+  await transactAs('student', caller, async (transaction) => {
     const step = await record(transaction);
     if (step === 0) return;
     transaction.update(reference, {

@@ -1,7 +1,7 @@
 import { type DocumentData, FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { type Attempt, attemptIdOf, attemptSchema } from '@/core/schemas/attempt';
-import type { Caller } from '@/functions/callable';
+import type { Caller } from '@/functions/caller';
 
 /** The caller's attempt at an exercise. One that does not exist yet reads as untouched. */
 export function ownAttempt({ db, uid }: Caller, exerciseId: string) {

@@ -3,8 +3,8 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import type { Exercise } from '@/core/schemas/exercise';
 import { earnedSolutionSchema } from '@/core/schemas/solution';
 import { decideUnlock, storedSeconds, unlockSecondsOf } from '@/core/unlock-rule';
-import { type Caller, studentCallable } from '@/functions/callable';
-import { transactAs } from '@/functions/caller';
+import { studentCallable } from '@/functions/callable';
+import { type Caller, transactAs } from '@/functions/caller';
 import { readPublishedExercise } from '@/functions/published-exercise';
 
 import { ownAttempt } from './own-attempt';
@@ -28,9 +28,10 @@ export const unlockSolution = studentCallable('unlockSolution', async ({ exercis
 });
 
 /** Returns the seconds still to go: none once the attempt is unlocked, now or before. */
-function unlockIfEarned({ db, uid }: Caller, exercise: Exercise): Promise<number> {
-  const attempt = ownAttempt({ db, uid }, exercise.id);
-  return transactAs(db, { uid, role: 'student' }, async (transaction, user) => {
+function unlockIfEarned(caller: Caller, exercise: Exercise): Promise<number> {
+  const { db, uid } = caller;
+  const attempt = ownAttempt(caller, exercise.id);
+  return transactAs('student', caller, async (transaction, user) => {
     const stored = await attempt.read(transaction);
     if (stored.unlockedAt) return 0;
 

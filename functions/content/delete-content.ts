@@ -13,7 +13,7 @@ const DEPENDANTS = {
 };
 
 export const deleteContent = editorCallable('deleteContent', ({ kind, id }, { db, uid }) =>
-  transactAs(db, { uid, role: 'editor' }, async (transaction) => {
+  transactAs('editor', { db, uid }, async (transaction) => {
     const content = await transaction.get(db.doc(`${kind}s/${id}`));
     if (!content.exists) return {};
     if (content.get('ownerUid') !== uid) throw new Failure('not-allowed');

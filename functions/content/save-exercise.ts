@@ -43,7 +43,7 @@ export async function saveExercise(
   if (!lesson) throw refusal('unknown-lesson');
   if (written.published) await requireSoundMarkup(written.statement, written.instructions);
 
-  return transactAs(db, { uid: editorUid, role: 'editor' }, async (transaction) => {
+  return transactAs('editor', { db, uid: editorUid }, async (transaction) => {
     const stored = parseDocument(exerciseSchema, await transaction.get(reference));
     if (!stored && baseVersion > 0) throw new Failure('not-found');
     if (stored && stored.ownerUid !== editorUid) throw new Failure('not-allowed');

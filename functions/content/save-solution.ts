@@ -1,4 +1,4 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { CallableOutput } from '@/core/callables';
@@ -8,7 +8,7 @@ import { type SolutionInput, solutionSchema } from '@/core/schemas/solution';
 import { transactAs } from '@/functions/caller';
 import { parseDocument } from '@/functions/documents';
 
-import { solutionStatusFields } from './solution-status';
+import { answerKeyFields, solutionStatusFields } from './solution-status';
 import { requireSoundMarkup } from './sound-markup';
 
 /** `askedStatus` tells the repeat of a save that came back pending from a new verdict. */
@@ -26,7 +26,7 @@ export async function saveSolution(
   const reference = db.doc(`solutions/${exerciseId}`);
   if (input.status !== 'draft') await requireSoundMarkup(text);
 
-  return transactAs(db, { uid: editorUid, role: 'editor' }, async (transaction) => {
+  return transactAs('editor', { db, uid: editorUid }, async (transaction) => {
     const exercise = parseDocument(exerciseSchema, await transaction.get(exerciseReference));
     if (!exercise) throw new Failure('not-found');
     const stored = parseDocument(storedSchema, await transaction.get(reference));
@@ -52,13 +52,7 @@ export async function saveSolution(
       ownerUid: stored ? stored.ownerUid : editorUid,
       version,
     });
-    if (status !== stored?.status) {
-      transaction.update(exerciseReference, {
-        answerKeyStatus: status === 'verified' ? 'verified' : 'pending',
-        solutionIsDraft: status === 'draft',
-        updatedAt: FieldValue.serverTimestamp(),
-      });
-    }
+    if (status !== stored?.status) transaction.update(exerciseReference, answerKeyFields(status));
     return { status, version };
   });
 }

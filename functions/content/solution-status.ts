@@ -14,3 +14,12 @@ export function solutionStatusFields(status: Solution['status'], editorUid: stri
     updatedAt: now,
   };
 }
+
+/** What its exercise tells students, who cannot read the solution itself. */
+export function answerKeyFields(status: Solution['status']) {
+  return {
+    answerKeyStatus: status === 'verified' ? 'verified' : 'pending',
+    solutionIsDraft: status === 'draft',
+    updatedAt: FieldValue.serverTimestamp(),
+  };
+}

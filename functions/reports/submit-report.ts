@@ -15,7 +15,7 @@ export const submitReport = studentCallable('submitReport', async (report, { db,
     .where('exerciseId', '==', report.exerciseId)
     .where('state', '==', 'open');
 
-  return transactAs(db, { uid, role: 'student' }, async (transaction) => {
+  return transactAs('student', { db, uid }, async (transaction) => {
     // Every report writes the quota, so its lock also puts simultaneous duplicates in turn.
     const quota = await transaction.get(db.doc(`quotas/${uid}`));
     if (!(await stillOpen.get()).empty) throw refusal('report-already-open');

@@ -1,5 +1,5 @@
 import { Failure } from '@/core/failure';
-import { countOf } from '@/scripts/command/count-of';
+import { tallyOf } from '@/scripts/command/count-of';
 
 const KINDS = ['subject', 'lesson', 'exercise', 'solution', 'handout'] as const;
 export type Kind = (typeof KINDS)[number];
@@ -27,10 +27,8 @@ export function describeOutcome({ result, kind, id, note }: Outcome): string {
 /** A line a result: `created: 1 lesson, 6 exercises`. */
 export function summarize(outcomes: Outcome[]): string {
   return RESULTS.map((result) => {
-    const counts = KINDS.flatMap((kind) => {
-      const { length } = outcomes.filter((one) => one.result === result && one.kind === kind);
-      return length > 0 ? countOf(length, kind) : [];
-    });
-    return `${result}: ${counts.join(', ') || 'nothing'}`;
+    const count = (kind: string) =>
+      outcomes.filter((one) => one.result === result && one.kind === kind).length;
+    return `${result}: ${tallyOf(KINDS, count)}`;
   }).join('\n');
 }
