@@ -7,8 +7,9 @@ import {
   createReport,
   createStudent,
 } from '@/test/support/data';
+import { readDatabase } from '@/test/support/database';
 
-import { call, functions, outcome, sms, wholeDatabase } from './call';
+import { call, functions, outcome, sms } from './call';
 import { exerciseInput } from './exercise-input';
 
 const exerciseId = 'tangent';
@@ -52,10 +53,10 @@ beforeAll(async () => {
   await createAccount({ uid: 'newcomer' });
   await createExercise({ id: exerciseId, ownerUid: 'editor' });
   await createReport('student', exerciseId, { id: 'report' });
-  before = await wholeDatabase();
+  before = await readDatabase();
 });
 
-afterEach(async () => expect(await wholeDatabase()).toEqual(before));
+afterEach(async () => expect(await readDatabase()).toEqual(before));
 
 test.each(namesOf(FOR_ACCOUNTS, FOR_STUDENTS, FOR_EDITORS))('%s needs a sign-in', async (name) => {
   expect(await outcome(null, name, REQUESTS[name])).toBe('unauthenticated');

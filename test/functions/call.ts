@@ -1,6 +1,5 @@
 import type { CallableName } from '@/core/callables';
 import { createFunctions } from '@/functions/create-functions';
-import { db } from '@/test/support/admin';
 
 export const sms = { send: jest.fn(async (_to: string, _text: string) => {}) };
 export const functions = createFunctions({ sms });
@@ -35,17 +34,6 @@ export function atOnce<T>(length: number, start: (index: number) => Promise<T>):
 /** `['ok', 'ok', 'in-use']` gives `{ ok: 2, 'in-use': 1 }`. */
 export function tally(outcomes: string[]) {
   return outcomes.reduce((counts, each) => ({ ...counts, [each]: (counts[each] ?? 0) + 1 }), {});
-}
-
-export async function documentsOf(collection: string) {
-  return (await db.collection(collection).get()).docs.map((found) => found.data());
-}
-
-/** Every document of every collection, by its path. */
-export async function wholeDatabase() {
-  const collections = await Promise.all((await db.listCollections()).map((each) => each.get()));
-  const documents = collections.flatMap((collection) => collection.docs);
-  return Object.fromEntries(documents.map((found) => [found.ref.path, found.data()]));
 }
 
 /** Stops the functions' clock at this instant until the test ends. The SDKs keep their timers. */

@@ -10,8 +10,9 @@ import {
   createStudent,
   readDocument,
 } from '@/test/support/data';
+import { readCollection, readDatabase } from '@/test/support/database';
 
-import { atOnce, call, documentsOf, functions, outcome, wholeDatabase } from './call';
+import { atOnce, call, functions, outcome } from './call';
 import { askCode, PHONE_NUMBER } from './phone';
 
 const leaver = { uid: 'leaver', displayName: 'Aïssatou', phoneNumber: PHONE_NUMBER };
@@ -41,7 +42,7 @@ async function fillDatabase() {
 }
 
 async function expectNoTrace() {
-  expect(JSON.stringify([await wholeDatabase(), await auth.listUsers()])).not.toMatch(TRACES);
+  expect(JSON.stringify([await readDatabase(), await auth.listUsers()])).not.toMatch(TRACES);
 }
 
 beforeEach(fillDatabase);
@@ -60,14 +61,14 @@ test('with 5,000 attempts, the id, name and number are then nowhere', async () =
 
 test('the content, the counts, the reports and a classmate’s data stay', async () => {
   await studyAs(await createStudent({ uid: 'classmate', deletionRequestedAt: null }));
-  const kept = Object.entries(await wholeDatabase()).filter(([path]) => !TRACES.test(path));
+  const kept = Object.entries(await readDatabase()).filter(([path]) => !TRACES.test(path));
 
   await call(leaver, 'deleteAccount');
   await dailyRun();
   const unlinked = JSON.stringify(Object.fromEntries(kept)).replaceAll('"leaver"', 'null');
-  expect(JSON.parse(JSON.stringify(await wholeDatabase()))).toEqual(JSON.parse(unlinked));
+  expect(JSON.parse(JSON.stringify(await readDatabase()))).toEqual(JSON.parse(unlinked));
   expect(await readDocument('exercises/cubic')).toMatchObject({ likeCount: 2, ownerUid: null });
-  expect(await documentsOf('reports')).toHaveLength(2);
+  expect(await readCollection('reports')).toHaveLength(2);
 });
 
 /** Lets this many writes through, to Firestore or to Auth, and fails all that follow. */

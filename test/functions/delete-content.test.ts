@@ -10,8 +10,9 @@ import {
   createSubject,
   readDocument,
 } from '@/test/support/data';
+import { readDatabase } from '@/test/support/database';
 
-import { outcome, wholeDatabase } from './call';
+import { outcome } from './call';
 import { exerciseInput, link } from './exercise-input';
 
 const editor = { uid: 'editor' };
@@ -41,7 +42,7 @@ test('an exercise goes with its parts, then its lesson and its subject can', asy
   expect(await remove('subject', 'math')).toBe('in-use');
   expect(await remove('lesson', 'derivatives')).toBe('ok');
   expect(await remove('subject', 'math')).toBe('ok');
-  expect(Object.keys(await wholeDatabase())).toEqual(['users/editor']);
+  expect(Object.keys(await readDatabase())).toEqual(['users/editor']);
 });
 
 test.each([
@@ -51,9 +52,9 @@ test.each([
   ['a handout', () => createHandout({ published: false, exerciseIds: ['cubic'] })],
 ])('%s keeps an exercise', async (_, depend) => {
   await depend();
-  const before = await wholeDatabase();
+  const before = await readDatabase();
   expect(await remove('exercise', 'cubic')).toBe('in-use');
-  expect(await wholeDatabase()).toEqual(before);
+  expect(await readDatabase()).toEqual(before);
 });
 
 test('an unpublished exercise keeps its lesson, and a handout its subject', async () => {

@@ -12,8 +12,9 @@ import { receiptSchema } from '@/scripts/content/import/receipt';
 import { EARNED_ID, loadDocuments, V1 } from '@/test/fixtures/released-formats';
 import { db, emptyEmulators } from '@/test/support/admin';
 import { createAccount, readDocument } from '@/test/support/data';
+import { readDatabase } from '@/test/support/database';
 
-import { call, outcome, setServerClock, wholeDatabase } from './call';
+import { call, outcome, setServerClock } from './call';
 import { askCode } from './phone';
 
 const awa = { uid: 'awa' };
@@ -67,6 +68,6 @@ describe('on version 1’s database', () => {
 
   test('a deletion finds all that is the student’s', async () => {
     await call(awa, 'deleteAccount');
-    expect(JSON.stringify(await wholeDatabase())).not.toMatch(/["/]awa["_]/);
+    expect(JSON.stringify(await readDatabase())).not.toMatch(/["/]awa["_]/);
   });
 });

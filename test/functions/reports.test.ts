@@ -1,8 +1,9 @@
 import { DAY } from '@/core/time';
 import { emptyEmulators } from '@/test/support/admin';
 import { createEditor, createExercise, createStudent } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import { atOnce, documentsOf, outcome, passTime, setServerClock, tally } from './call';
+import { atOnce, outcome, passTime, setServerClock, tally } from './call';
 
 const student = { uid: 'student' };
 const editor = { uid: 'editor' };
@@ -19,13 +20,13 @@ const report = (index: number, fields = {}, who = student) =>
   outcome(who, 'submitReport', { exerciseId: `e${index}`, reason: 'typo', ...fields });
 
 async function closeFirst(state: string) {
-  const [{ id }] = await documentsOf('reports');
+  const [{ id }] = await readCollection('reports');
   return outcome(editor, 'closeReport', { reportId: id, state });
 }
 
 test('a report is stored open, with its comment as typed', async () => {
   await report(0, { reason: 'wrong_solution', comment: ' <b>x < 2</b> ' });
-  expect(await documentsOf('reports')).toMatchObject([
+  expect(await readCollection('reports')).toMatchObject([
     {
       exerciseId: 'e0',
       userId: 'student',
@@ -47,7 +48,7 @@ test('it needs a reason, at most 500 characters and a published exercise', async
 test('of ten at the same moment five are taken, and more only the next day', async () => {
   const outcomes = await atOnce(10, (index) => report(index));
   expect(tally(outcomes)).toEqual({ ok: 5, 'report-limit': 5 });
-  expect(await documentsOf('reports')).toHaveLength(5);
+  expect(await readCollection('reports')).toHaveLength(5);
 
   const refused = outcomes.indexOf('report-limit');
   await closeFirst('resolved');
@@ -73,7 +74,7 @@ test('any editor closes a report, and the first decision stands', async () => {
   expect(await closeFirst('resolved')).toBe('ok');
   expect(await closeFirst('dismissed')).toBe('ok');
   expect(await closeFirst('open')).toBe('invalid-input');
-  expect(await documentsOf('reports')).toMatchObject([{ state: 'resolved' }]);
+  expect(await readCollection('reports')).toMatchObject([{ state: 'resolved' }]);
   expect(await outcome(editor, 'closeReport', { reportId: 'no', state: 'resolved' })).toBe(
     'not-found',
   );

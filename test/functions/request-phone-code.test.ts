@@ -3,8 +3,9 @@ import * as logger from 'firebase-functions/logger';
 import { DAY, MINUTE } from '@/core/time';
 import { createFunctions } from '@/functions/create-functions';
 import { emptyEmulators } from '@/test/support/admin';
+import { readDatabase } from '@/test/support/database';
 
-import { atOnce, passTime, setServerClock, sms, tally, wholeDatabase } from './call';
+import { atOnce, passTime, setServerClock, sms, tally } from './call';
 import { askCode, PHONE_NUMBER, receiveCode } from './phone';
 
 jest.mock('firebase-functions/logger');
@@ -25,7 +26,7 @@ test('the code goes out in one SMS, and neither it, the number nor the address i
   const code = await receiveCode('+221 77 000 00 01');
   expect(sms.send.mock.calls).toEqual([[PHONE_NUMBER, expect.stringMatching(/^.{1,70}$/)]]);
   const secrets = new RegExp(`\\b${code}\\b|770000001|192\\.0\\.2`);
-  expect(JSON.stringify(await wholeDatabase())).not.toMatch(secrets);
+  expect(JSON.stringify(await readDatabase())).not.toMatch(secrets);
 });
 
 test.each([
@@ -36,7 +37,7 @@ test.each([
 ])('%s is refused as %s, with no SMS', async (phoneNumber, reason) => {
   expect(await askCode(phoneNumber)).toBe(reason);
   expect(sms.send).not.toHaveBeenCalled();
-  expect(await wholeDatabase()).toEqual({});
+  expect(await readDatabase()).toEqual({});
 });
 
 test('the countries are a setting', async () => {
@@ -89,7 +90,7 @@ test('with no gateway the student is told so', async () => {
   expect(await askCode(PHONE_NUMBER, { via: createFunctions({ sms: null }) })).toBe(
     'sms-unavailable',
   );
-  expect(await wholeDatabase()).toEqual({});
+  expect(await readDatabase()).toEqual({});
 });
 
 test('a failed send is logged, and told to the student also when they try again', async () => {

@@ -1,7 +1,8 @@
 import { db, emptyEmulators } from '@/test/support/admin';
 import { createEditor, createLesson, createStudent, readDocument } from '@/test/support/data';
+import { readCollection, readDatabase } from '@/test/support/database';
 
-import { atOnce, call, documentsOf, outcomeOf, tally, wholeDatabase } from './call';
+import { atOnce, call, outcomeOf, tally } from './call';
 import { BROKEN_MARKUP, exerciseInput, link } from './exercise-input';
 
 const editor = { uid: 'editor' };
@@ -24,7 +25,7 @@ const listed = async (id = 'derivatives') => (await readDocument(`lessons/${id}`
 
 test('a double tap creates one exercise, with its resources and its place in the lesson', async () => {
   expect(await atOnce(2, () => save())).toEqual(Array(2).fill({ id: 'cubic', version: 1 }));
-  expect(await documentsOf('exercises')).toMatchObject([
+  expect(await readCollection('exercises')).toMatchObject([
     {
       subjectId: 'math',
       grade: 11,
@@ -35,7 +36,7 @@ test('a double tap creates one exercise, with its resources and its place in the
       ownerUid: 'editor',
     },
   ]);
-  expect(await documentsOf('resources')).toMatchObject([
+  expect(await readCollection('resources')).toMatchObject([
     { ...onIt, title: 'A', position: 0 },
     { ...onIt, title: 'B', position: 1 },
   ]);
@@ -46,10 +47,10 @@ test('the repeat of an edit whose reply was lost changes nothing', async () => {
   await save();
   const edit = { baseVersion: 1, resources: [link('B')] };
   const reply = await save(edit);
-  const before = await wholeDatabase();
+  const before = await readDatabase();
   expect(await save(edit)).toEqual(reply);
-  expect(await wholeDatabase()).toEqual(before);
-  expect(await documentsOf('resources')).toMatchObject([{ title: 'B', position: 0 }]);
+  expect(await readDatabase()).toEqual(before);
+  expect(await readCollection('resources')).toMatchObject([{ title: 'B', position: 0 }]);
 });
 
 test('of two edits of one version, one is refused', async () => {
@@ -77,9 +78,9 @@ test.each([
   [{ likeCount: 99 }, 'invalid-input'],
   [{ resources: [{ ...link('A'), url: 'http://example.com' }] }, 'invalid-input'],
 ])('%j is refused as %s, and nothing is written', async (changes, reason) => {
-  const before = await wholeDatabase();
+  const before = await readDatabase();
   expect(await outcomeOf(save(changes))).toBe(reason);
-  expect(await wholeDatabase()).toEqual(before);
+  expect(await readDatabase()).toEqual(before);
 });
 
 test('text with a problem is saved unpublished, and cannot then be published', async () => {
@@ -118,7 +119,7 @@ test('moving and withdrawing keep the lists, the counts and the students’ work
   await save();
   await call(await createStudent(), 'setDone', { ...onIt, done: true });
   const { createdAt } = await stored();
-  const attempts = await documentsOf('attempts');
+  const attempts = await readCollection('attempts');
 
   await save({ baseVersion: 1, lessonId: 'forces' });
   expect([await listed(), await listed('forces')]).toEqual([[], ['cubic']]);
@@ -130,7 +131,7 @@ test('moving and withdrawing keep the lists, the counts and the students’ work
     completedCount: 1,
     createdAt,
   });
-  expect(await documentsOf('attempts')).toEqual(attempts);
+  expect(await readCollection('attempts')).toEqual(attempts);
 });
 
 test('a changed statement returns a verified solution to pending; a changed title does not', async () => {
@@ -144,7 +145,7 @@ test('a changed statement returns a verified solution to pending; a changed titl
   await save({ baseVersion: 2, statement: 'Étudie $x^4$.' });
   expect(await outcomeOf(call(colleague, 'saveSolution', verdict))).toBe('newer-version');
   expect((await stored()).answerKeyStatus).toBe('pending');
-  expect(await documentsOf('solutions')).toMatchObject([
+  expect(await readCollection('solutions')).toMatchObject([
     { status: 'pending', verifiedBy: null, verifiedAt: null, ownerUid: colleague.uid },
   ]);
 });

@@ -1,7 +1,8 @@
 import { db, emptyEmulators } from '@/test/support/admin';
 import { createEditor, createExercise, readDocument } from '@/test/support/data';
+import { readDatabase } from '@/test/support/database';
 
-import { atOnce, call, outcomeOf, tally, wholeDatabase } from './call';
+import { atOnce, call, outcomeOf, tally } from './call';
 import { BROKEN_MARKUP } from './exercise-input';
 
 const author = { uid: 'author' };
@@ -96,9 +97,9 @@ test('a changed verified solution comes back pending, also when the save is repe
 test('a repeated verdict changes nothing', async () => {
   await save(author, 'pending');
   const reply = await save(colleague, 'verified', 1);
-  const before = await wholeDatabase();
+  const before = await readDatabase();
   expect(await save(colleague, 'verified', 1)).toEqual(reply);
-  expect(await wholeDatabase()).toEqual(before);
+  expect(await readDatabase()).toEqual(before);
 });
 
 test('text with a problem is saved only as a draft', async () => {

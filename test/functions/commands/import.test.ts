@@ -8,8 +8,9 @@ import {
   writeCatalogue,
 } from '@/test/support/content-files';
 import { createEditor, createStudent, readDocument } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import { readAll, runOnProject, writeTimes } from './project';
+import { runOnProject, writeTimes } from './project';
 
 let editor;
 beforeEach(async () => {
@@ -27,31 +28,37 @@ test('loads a catalogue unpublished, with pending solutions, and says so', async
   expect(stdout).toContain('created: 1 subject, 1 lesson, 1 exercise, 1 solution, 1 handout');
 
   const ownerUid = editor.uid;
-  expect(await readAll('subjects')).toMatchObject([{ id: 'math', ownerUid }]);
-  expect(await readAll('lessons')).toMatchObject([{ id: LESSON_ID, exerciseIds: [], ownerUid }]);
-  expect(await readAll('exercises')).toMatchObject([
+  expect(await readCollection('subjects')).toMatchObject([{ id: 'math', ownerUid }]);
+  expect(await readCollection('lessons')).toMatchObject([
+    { id: LESSON_ID, exerciseIds: [], ownerUid },
+  ]);
+  expect(await readCollection('exercises')).toMatchObject([
     { id: EXERCISE_ID, grade: 11, published: false, answerKeyStatus: 'pending', ownerUid },
   ]);
-  expect(await readAll('resources')).toMatchObject([{ exerciseId: EXERCISE_ID, type: 'link' }]);
-  expect(await readAll('handouts')).toMatchObject([{ id: HANDOUT_ID, published: false, ownerUid }]);
-  expect(await readAll('handoutItems')).toEqual([
+  expect(await readCollection('resources')).toMatchObject([
+    { exerciseId: EXERCISE_ID, type: 'link' },
+  ]);
+  expect(await readCollection('handouts')).toMatchObject([
+    { id: HANDOUT_ID, published: false, ownerUid },
+  ]);
+  expect(await readCollection('handoutItems')).toEqual([
     { handoutId: HANDOUT_ID, exerciseId: EXERCISE_ID, position: 0 },
   ]);
-  expect(JSON.stringify(await readAll('imports'))).not.toContain(ownerUid);
+  expect(JSON.stringify(await readCollection('imports'))).not.toContain(ownerUid);
 
-  const [solution] = await readAll('solutions');
+  const [solution] = await readCollection('solutions');
   const [, figureId] = /figure:(\w+)/.exec(solution.text);
   expect(solution).toMatchObject({ status: 'pending', verifiedBy: null, ownerUid });
   expect(await readDocument(`figures/${figureId}`)).toMatchObject({ ownerUid });
-  expect(JSON.stringify(await readAll('exercises'))).not.toContain(figureId);
+  expect(JSON.stringify(await readCollection('exercises'))).not.toContain(figureId);
 });
 
 test('--publish publishes what an earlier run loaded, and a repeat writes nothing', async () => {
   const folder = writeCatalogue();
   await runImport(folder);
   expect((await runImport(folder, '--publish')).stdout).toContain('changed: 1 exercise, 1 handout');
-  expect(await readAll('lessons')).toMatchObject([{ exerciseIds: [EXERCISE_ID] }]);
-  expect(await readAll('handouts')).toMatchObject([{ published: true }]);
+  expect(await readCollection('lessons')).toMatchObject([{ exerciseIds: [EXERCISE_ID] }]);
+  expect(await readCollection('handouts')).toMatchObject([{ published: true }]);
 
   const before = await writeTimes();
   const { stdout } = await runImport(folder, '--publish');

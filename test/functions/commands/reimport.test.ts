@@ -17,8 +17,9 @@ import {
   writeCatalogue,
 } from '@/test/support/content-files';
 import { createEditor, readDocument } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import { readAll, writeTimes } from './project';
+import { writeTimes } from './project';
 
 const NEW_STATEMENT = { 'x^2': '2x^2' };
 const NEW_SOLUTION = { '= 6$': '= 12$' };
@@ -71,7 +72,7 @@ test('changed files replace their texts, and keep counts, date and publication',
     published: true,
   });
   expect((await solution()).text).toContain('= 12');
-  expect(await readAll('lessons')).toMatchObject([
+  expect(await readCollection('lessons')).toMatchObject([
     { title: 'Dérivées', exerciseIds: [EXERCISE_ID] },
   ]);
   expect(await load(changes)).toEqual([]);
@@ -82,7 +83,9 @@ test('a handout’s items follow its file', async () => {
     'math/11/05-derivation/secante.md': EXERCISE,
     [HANDOUT_PATH]: HANDOUT.replace('tangente', 'secante'),
   });
-  expect(await readAll('handoutItems')).toMatchObject([{ exerciseId: `${LESSON_ID}-secante` }]);
+  expect(await readCollection('handoutItems')).toMatchObject([
+    { exerciseId: `${LESSON_ID}-secante` },
+  ]);
 });
 
 test('what was edited in the console is skipped, also when its file has changed', async () => {

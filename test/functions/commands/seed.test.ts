@@ -8,8 +8,9 @@ import { readCatalogue } from '@/scripts/content/read/read-catalogue';
 import { auth, db, emptyEmulators } from '@/test/support/admin';
 import { runToEnd } from '@/test/support/commands';
 import { readDocument } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import { readAll, writeTimes } from './project';
+import { writeTimes } from './project';
 
 const seed = (env = {}) => runToEnd('node', ['--import', 'tsx', 'dev/seed/run.ts'], { env });
 
@@ -26,11 +27,15 @@ test('makes the sample accounts', async () => {
 });
 
 test('publishes the whole catalogue, with solutions in every state and most verified', async () => {
-  const exercises = (await readAll('exercises')).map((fields) => exerciseSchema.parse(fields));
+  const exercises = (await readCollection('exercises')).map((fields) =>
+    exerciseSchema.parse(fields),
+  );
   const { catalogue } = readCatalogue(starterCatalogueFolder());
   expect(exercises.filter(({ published }) => published)).toHaveLength(catalogue.exercises.length);
 
-  const statuses = new Map((await readAll('solutions')).map(({ id, status }) => [id, status]));
+  const statuses = new Map(
+    (await readCollection('solutions')).map(({ id, status }) => [id, status]),
+  );
   const states = exercises.map(
     (one) => `${statuses.get(one.id)} ${one.answerKeyStatus} ${one.solutionIsDraft}`,
   );
@@ -54,14 +59,16 @@ test.each(ONE_MINUTE_EXERCISES)(
       unlockMinutes: 1,
       answerKeyStatus: 'verified',
     });
-    expect((await readAll('attempts')).map(({ exerciseId }) => exerciseId)).not.toContain(one.id);
+    expect((await readCollection('attempts')).map(({ exerciseId }) => exerciseId)).not.toContain(
+      one.id,
+    );
   },
 );
 
 test('adds reports, and work at every stage', async () => {
-  const reports = (await readAll('reports')).map((fields) => reportSchema.parse(fields));
+  const reports = (await readCollection('reports')).map((fields) => reportSchema.parse(fields));
   expect(reports).toHaveLength(SAMPLE_REPORTS.length);
-  const stages = (await readAll('attempts')).map(({ completedAt, unlockedAt }) =>
+  const stages = (await readCollection('attempts')).map(({ completedAt, unlockedAt }) =>
     completedAt ? 'done' : unlockedAt ? 'unlocked' : 'begun',
   );
   expect(new Set(stages)).toEqual(new Set(['done', 'unlocked', 'begun']));

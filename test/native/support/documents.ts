@@ -1,14 +1,11 @@
+import { sampleExercise } from '@/test/support/sample-exercise';
+
 export const AWA = { uid: 'awa', email: 'awa@example.com', password: 'mot-de-passe' };
 
 const shared = { subjectId: 'math', grade: 11, ownerUid: null, version: 1, createdAt: 1 };
 
-const exercise = (id: string, title: string, statement: string) => ({
-  ...shared,
-  ...{ id, title, statement, instructions: '', lessonId: 'derivation', updatedAt: 1 },
-  ...{ complexity: 'easy', complexityRank: 1, relevance: 3, unlockMinutes: 2, published: true },
-  ...{ answerKeyStatus: 'verified', solutionIsDraft: false },
-  ...{ viewCount: 0, completedCount: 0, likeCount: 0, shareCount: 0 },
-});
+const exercise = (id: string, title: string, statement: string) =>
+  sampleExercise(id, { title, statement, lessonId: 'derivation' });
 
 const profile = { displayName: 'Awa', grade: 11, track: 'science', role: 'student', createdAt: 1 };
 const exerciseIds = ['tangente', 'variations'];

@@ -1,13 +1,14 @@
 import { countActiveFilters, filterExercises, filtersSchema } from '@/core/listing/filters';
+import { sampleExercise } from '@/test/support/sample-exercise';
 
-import { exercise, idsOf } from './samples';
+import { idsOf } from './samples';
 
 const exercises = [
-  exercise('a', { complexity: 'easy', relevance: 1, answerKeyStatus: 'verified' }),
-  exercise('b', { complexity: 'medium', relevance: 3, answerKeyStatus: 'none' }),
-  exercise('c', { complexity: 'hard', relevance: 2, answerKeyStatus: 'verified' }),
-  exercise('d', { complexity: 'hard', relevance: 5, answerKeyStatus: 'pending' }),
-  exercise('e', { complexity: 'advanced', relevance: 4, answerKeyStatus: 'verified' }),
+  sampleExercise('a', { complexity: 'easy', relevance: 1, answerKeyStatus: 'verified' }),
+  sampleExercise('b', { complexity: 'medium', relevance: 3, answerKeyStatus: 'none' }),
+  sampleExercise('c', { complexity: 'hard', relevance: 2, answerKeyStatus: 'verified' }),
+  sampleExercise('d', { complexity: 'hard', relevance: 5, answerKeyStatus: 'pending' }),
+  sampleExercise('e', { complexity: 'advanced', relevance: 4, answerKeyStatus: 'verified' }),
 ];
 
 test.each([

@@ -1,16 +1,17 @@
 import { nextInHandout, nextInLesson } from '@/core/listing/next-exercise';
+import { sampleExercise } from '@/test/support/sample-exercise';
 
-import { among, exercise } from './samples';
+import { among } from './samples';
 
 test('a lesson climbs from the current complexity, then returns to what is easier', () => {
-  const current = exercise('current', { complexity: 'medium', relevance: 5 });
+  const current = sampleExercise('current', { complexity: 'medium', relevance: 5 });
   const exercises = [
-    exercise('advanced', { complexity: 'advanced', relevance: 5 }),
-    exercise('easy'),
-    exercise('medium', { complexity: 'medium' }),
+    sampleExercise('advanced', { complexity: 'advanced', relevance: 5 }),
+    sampleExercise('easy'),
+    sampleExercise('medium', { complexity: 'medium' }),
     current,
-    exercise('hard', { complexity: 'hard' }),
-    exercise('medium-relevant', { complexity: 'medium', relevance: 4 }),
+    sampleExercise('hard', { complexity: 'hard' }),
+    sampleExercise('medium-relevant', { complexity: 'medium', relevance: 4 }),
   ];
   const order = ['medium-relevant', 'medium', 'hard', 'advanced', 'easy'];
   const offered = [0, 1, 2, 3, 4, 5].map(

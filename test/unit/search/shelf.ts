@@ -1,24 +1,18 @@
-import { complexityRankOf, type Exercise, exerciseSchema } from '@/core/schemas/exercise';
+import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
 import { type MarkedText, searchInputSchema } from '@/core/schemas/search';
 import { ExerciseIndex } from '@/core/search/exercise-index';
 import { spellingsToSeek } from '@/core/search/query';
 import { resultsOf } from '@/core/search/results';
+import { sampleExercise } from '@/test/support/sample-exercise';
 
 /** An index of these exercises. Each has a lesson of its own. */
 export function shelfOf(exercises: (Partial<Exercise> & { lesson?: string })[]) {
   const index = new ExerciseIndex();
-  exercises.forEach(({ lesson = 'Divers', complexity = 'easy', ...fields }, at) => {
-    index.nameLesson(`lesson-${at}`, lesson);
-    index.put(
-      exerciseSchema.parse({
-        ...{ id: `e${at}`, lessonId: `lesson-${at}`, subjectId: 'math', grade: 11, createdAt: 0 },
-        ...{ title: 'Sans titre', statement: 'Rien.', instructions: '', published: true },
-        ...{ complexity, complexityRank: complexityRankOf(complexity), relevance: 3 },
-        ...{ answerKeyStatus: 'none', viewCount: 0, completedCount: 0, likeCount: 0 },
-        shareCount: 0,
-        ...fields,
-      }),
-    );
+  exercises.forEach(({ lesson = 'Divers', ...fields }, at) => {
+    const lessonId = `lesson-${at}`;
+    index.nameLesson(lessonId, lesson);
+    const written = { lessonId, title: 'Sans titre', answerKeyStatus: 'none', ...fields } as const;
+    index.put(exerciseSchema.parse(sampleExercise(`e${at}`, written)));
   });
 
   const search = (text: string, listing = {}) =>
