@@ -26,7 +26,7 @@ module.exports = {
     forbid(
       'hooks-know-only-toasts',
       { path: folders('hooks') },
-      { path: folders(UI), pathNot: `^${UI}/toasts\.ts$` },
+      { path: folders(UI), pathNot: `^${UI}/toasts\\.ts$` },
     ),
     forbid(
       'ui-knows-only-the-tokens',
