@@ -1,22 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DeadEnd } from '@/components/domain/screen/DeadEnd';
 import { Header } from '@/components/domain/screen/Header';
 import { Pending } from '@/components/domain/screen/Pending';
 import { Screen } from '@/components/domain/screen/Screen';
 import { Badge } from '@/components/ui/Badge';
-import { BottomBar } from '@/components/ui/BottomBar';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { hasSolutionToGive } from '@/core/work/unlock-stage';
 import { useSolution } from '@/hooks/exercise/useSolution';
-import { useMarks } from '@/hooks/work/useMarks';
 import { exerciseRoute } from '@/lib/links/routes';
 
-import { NextStepButton } from './NextStepButton';
+import { SolutionBar } from './SolutionBar';
 import { SolutionSteps } from './SolutionSteps';
 
 const LABEL_LOOKS = {
@@ -28,23 +24,7 @@ export function SolutionPanel({ id, handoutId }: { id: string; handoutId?: strin
   const { t } = useTranslation();
   const load = useSolution(id);
   const { exercise, solution } = load.data ?? {};
-  const { done, toggleDone } = useMarks(id);
-
-  const footer = exercise && solution && (
-    <BottomBar>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="tinted"
-          icon={done ? 'checkmark-circle' : 'checkmark-circle-outline'}
-          label={t('exercise.done')}
-          checked={done}
-          onPress={toggleDone}
-          className="flex-auto"
-        />
-        <NextStepButton exercise={exercise} handoutId={handoutId} className="flex-auto" />
-      </View>
-    </BottomBar>
-  );
+  const footer = exercise && solution && <SolutionBar exercise={exercise} handoutId={handoutId} />;
 
   return (
     <Screen title={t('solution.title')} footer={footer}>
