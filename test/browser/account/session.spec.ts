@@ -1,21 +1,23 @@
 import { HOUR } from '@/core/time';
-import { ALL_BUT_AUTH, offlineStrip, reconnect } from '@/test/browser/offline/steps';
-import {
-  button,
-  expectStored,
-  expectTimer,
-  heading,
-  startInLesson,
-  toast,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import {
+  button,
+  expectTimer,
+  heading,
+  offlineStrip,
+  toast,
+  toggle,
+} from '@/test/browser/support/locators';
+import { ALL_BUT_AUTH, reconnect } from '@/test/browser/support/network';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startInLesson } from '@/test/browser/support/start';
+import { watchForText } from '@/test/browser/support/watch';
 import { auth } from '@/test/support/admin';
 import { createExercise, createStudent } from '@/test/support/data';
 
-import { expectHome, expectSignIn, watchForText } from './steps';
+import { expectHome, expectSignIn } from './steps';
 
 test('a restart online, offline or on a silent network opens Home, never sign-in', async ({
   page,

@@ -1,16 +1,12 @@
-import {
-  button,
-  card,
-  expectStored,
-  expectTimer,
-  startInLesson,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
-import { signIn } from '@/test/browser/support/sign-in';
+import { button, card, expectTimer, sheet, toggle } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { askToSignOut, signIn } from '@/test/browser/support/sign-in';
+import { startInLesson } from '@/test/browser/support/start';
+import { watchForText } from '@/test/browser/support/watch';
 import { createStudent, readDocument } from '@/test/support/data';
 
-import { askToSignOut, expectHome, expectSignIn, watchForText } from './steps';
+import { expectHome, expectSignIn } from './steps';
 
 test('a second student sees nothing of the first, whose unsent work waits for her', async ({
   page,
@@ -25,7 +21,7 @@ test('a second student sees nothing of the first, whose unsent work waits for he
   await button(page, 'Retour').click();
   await button(page, 'Retour').click();
   await askToSignOut(page);
-  await expect(page.getByRole('dialog')).toContainText(/hors ligne.*pas encore envoyée/);
+  await expect(sheet(page)).toContainText(/hors ligne.*pas encore envoyée/);
   await button(page, 'Me déconnecter quand même').click();
 
   await network.restore();

@@ -1,12 +1,14 @@
 import { DEV_PROJECT, LOOPBACK } from '@/dev/addresses';
-import { button, expectStored, heading, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, field, heading, toast } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { continueWith } from '@/test/browser/support/sign-in';
 import { TEST_PORTS } from '@/test/support/addresses';
 import { auth } from '@/test/support/admin';
 import { createExercise, createStudent } from '@/test/support/data';
 
-import { continueWith, expectHome, field, setUpProfile } from './steps';
+import { expectHome, setUpProfile } from './steps';
 
 const SENT_MAIL = `http://${LOOPBACK}:${TEST_PORTS.auth}/emulator/v1/projects/${DEV_PROJECT}/oobCodes`;
 const accounts = async () => (await auth.listUsers()).users;

@@ -1,26 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import { button, heading } from '@/test/browser/support/exercise-screen';
-
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-
-export async function continueWith(page: Page, email: string, password: string) {
-  await field(page, 'Adresse e-mail').fill(email);
-  await field(page, 'Mot de passe').fill(password);
-  await button(page, 'Continuer').click();
-}
+import { button, field, heading, openTab, select } from '@/test/browser/support/locators';
 
 export async function setUpProfile(page: Page, name: string) {
   await field(page, 'Ton prénom').fill(name);
   await page.getByRole('radio', { name: 'Première' }).click();
-  await page.getByRole('combobox', { name: 'Ta série' }).click();
+  await select(page, 'Ta série').click();
   await page.getByRole('menu').getByText('Scientifique').click();
   await button(page, 'C’est parti').click();
-}
-
-export async function askToSignOut(page: Page) {
-  await page.getByRole('tab', { name: 'Profil' }).click();
-  await page.getByRole('button', { name: 'Se déconnecter' }).click();
 }
 
 export const expectHome = (page: Page, name = 'Awa') =>
@@ -28,12 +15,14 @@ export const expectHome = (page: Page, name = 'Awa') =>
 
 export const expectSignIn = (page: Page) => expect(field(page, 'Adresse e-mail')).toBeVisible();
 
-/** From the next load on, tells whether this text has ever been in the page, however briefly. */
-export async function watchForText(page: Page, text: string) {
-  await page.addInitScript((wanted) => {
-    new MutationObserver(() => {
-      if (document.body?.textContent.includes(wanted)) sessionStorage.setItem(wanted, 'seen');
-    }).observe(document, { childList: true, subtree: true });
-  }, text);
-  return () => page.evaluate((wanted) => wanted in sessionStorage, text);
+export const NUMBER = '+221770000001';
+
+export const codeField = (page: Page) => page.getByLabel('Code reçu par SMS');
+
+export const codeIn = (message: string) => /\d{6}/.exec(message)![0];
+
+export async function askForCode(page: Page, typed: string) {
+  await openTab(page, 'Téléphone');
+  await page.getByLabel('Numéro de téléphone').fill(typed);
+  await button(page, 'Continuer').click();
 }

@@ -1,18 +1,21 @@
-import { openTab, shown } from '@/test/browser/finding/steps';
+import { expectRefusal } from '@/test/browser/support/faults';
+import { expect, test } from '@/test/browser/support/fixtures';
 import {
   button,
   card,
+  field,
   heading,
-  startInLesson,
+  openTab,
+  shown,
   toast,
-} from '@/test/browser/support/exercise-screen';
-import { expectRefusal } from '@/test/browser/support/faults';
-import { expect, test } from '@/test/browser/support/fixtures';
+} from '@/test/browser/support/locators';
+import { askToSignOut, signIn } from '@/test/browser/support/sign-in';
+import { startAt, startInLesson } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createEditor, createLesson, createStudent } from '@/test/support/data';
-import { signIn } from '@/test/browser/support/sign-in';
+import { readCollection } from '@/test/support/database';
 
-import { choose, field, fill, openAs, publishSwitch, readAll, saveAndRead, section } from './steps';
+import { choose, fill, publishSwitch, saveAndRead, section } from './steps';
 
 const EXERCISE = { Titre: 'Une tangente', Énoncé: 'Soit $f(x) = x^2$.', Consignes: 'Justifie.' };
 
@@ -21,7 +24,7 @@ test('acceptance check 2: a published grade 11 exercise shows in grade 11, not i
   secondPhone: { page: phone },
 }) => {
   await createLesson({ title: 'Dérivation', grade: 11 });
-  await openAs(page, await createEditor({ grade: 12 }), '/profile');
+  await startAt(page, '/profile', await createEditor({ grade: 12 }));
   await button(page, 'Espace éditeur').click();
   await section(page, 'Exercices').click();
   await button(page, 'Nouvel exercice').click();
@@ -31,10 +34,9 @@ test('acceptance check 2: a published grade 11 exercise shows in grade 11, not i
   await publishSwitch(page).click();
   await saveAndRead(page, 'Enregistré et publié.');
 
-  await openAs(phone, await createStudent({ grade: 10 }), '/');
+  await startAt(phone, '/', await createStudent({ grade: 10 }));
   await expect(heading(phone, 'Pas encore d’exercices pour ta classe.')).toBeVisible();
-  await openTab(phone, 'Profil');
-  await card(phone, 'déconnecter').click();
+  await askToSignOut(phone);
   await signIn(phone, await createStudent({ grade: 11 }));
   await card(phone, 'Mathématiques').click();
   await card(phone, 'Dérivation').click();
@@ -50,13 +52,13 @@ test('acceptance check 9: a report needs its reason, and the editor then sees it
   await button(phone, 'Signaler').click();
   await button(phone, 'Envoyer').click();
   await expect(phone.getByText('Choisis un motif.')).toBeVisible();
-  expect(await readAll('reports')).toEqual([]);
+  expect(await readCollection('reports')).toEqual([]);
   await phone.getByRole('radio', { name: 'Erreur dans l’énoncé' }).click();
   await fill(phone, { 'Commentaire (facultatif)': 'Il manque <b>une</b> donnée.' });
   await button(phone, 'Envoyer').click();
   await expect(toast(phone, 'Merci, nous allons vérifier.')).toBeVisible();
 
-  await openAs(page, await createEditor(), '/editor');
+  await startAt(page, '/editor', await createEditor());
   await expect(section(page, 'Signalements')).toContainText('1 en attente');
   await section(page, 'Signalements').click();
   await expect(card(page, exercise.title)).toBeVisible();
@@ -70,14 +72,14 @@ test('acceptance check 12: a write from someone who is no longer an editor is no
   page,
 }) => {
   const [editor] = await Promise.all([createEditor(), createLesson()]);
-  await openAs(page, editor, '/editor/exercises/new');
+  await startAt(page, '/editor/exercises/new', editor);
   await choose(page, 'Leçon', 'Dérivation');
   await fill(page, EXERCISE);
 
   await db.doc(`users/${editor.uid}`).update({ role: 'student' });
   expectRefusal(page, /saveExercise/);
   await saveAndRead(page, 'Action non autorisée.');
-  expect(await readAll('exercises')).toEqual([]);
+  expect(await readCollection('exercises')).toEqual([]);
   await expect(field(page, 'Énoncé')).toHaveValue(EXERCISE.Énoncé);
 });
 
@@ -92,7 +94,7 @@ test('a student has no way in, and downloads nothing of the console', async ({ p
     new Set((await Promise.all(scripts)).join().match(/savedPublished|titleKeys/g)).size;
 
   const student = await createStudent();
-  await openAs(page, student, '/editor/exercises/new');
+  await startAt(page, '/editor/exercises/new', student);
   await expect(heading(page, 'Action non autorisée.')).toBeVisible();
   await button(page, 'Retour à l’accueil').click();
   await openTab(page, 'Profil');

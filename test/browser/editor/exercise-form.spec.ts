@@ -1,20 +1,19 @@
 import { LIMITS } from '@/core/limits';
-import { openTab, shown } from '@/test/browser/finding/steps';
 import { checkAccess } from '@/test/browser/support/access';
-import { button, expectStored, markup, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, field, markup, openTab, shown, toast } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { readCollection } from '@/test/support/database';
 
 import {
   addFigure,
   choose,
-  field,
   fill,
   LAPTOP,
   openOwnExercise,
   preview,
   publishSwitch,
-  readAll,
   saveAndRead,
 } from './steps';
 
@@ -96,7 +95,7 @@ test('the tools write at the caret, and a heavy picture is scaled down to fit', 
   await addFigure(page, 'image/png', heavy);
   const image = preview(page).locator('img[src^="data:"]');
   await expect.poll(() => image.evaluate(inspect)).toEqual({ corner: '255,255,255,255', shape: 2 });
-  expect(await readAll('figures')).toHaveLength(1);
+  expect(await readCollection('figures')).toHaveLength(1);
 
   await button(page, 'Aide-mémoire').click();
   await expect(markup(page, 'Aide-mémoire')).toContainText('Unités et chimie');

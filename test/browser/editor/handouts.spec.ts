@@ -1,12 +1,13 @@
-import { openTab } from '@/test/browser/finding/steps';
 import { checkAccess } from '@/test/browser/support/access';
-import { button, card, heading, toggle } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, field, heading, openTab, toggle } from '@/test/browser/support/locators';
+import { startAt } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createEditor, createExercise, createHandout } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import { confirm, field, fill, openAs, publishSwitch, readAll, saveAndRead } from './steps';
+import { confirm, fill, publishSwitch, saveAndRead } from './steps';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -17,7 +18,7 @@ test('a handout is written, filled, ordered and published on a small phone', asy
   await createExercise({ title: 'En seconde', grade: 10 });
   await createExercise({ title: 'En chimie', subjectId: 'chemistry' });
 
-  await openAs(page, await createEditor(), '/editor/handouts');
+  await startAt(page, '/editor/handouts', await createEditor());
   await button(page, 'Nouvelle fiche').click();
   await fill(page, { Titre: 'Tout réviser', Introduction: 'Retiens $\\fracc{1}$.' });
   await button(page, 'Choisir des exercices').click();
@@ -49,7 +50,7 @@ test('a handout is not saved over a newer one or without the role, and goes with
   const editor = await createEditor();
   const exerciseIds = [(await createExercise()).id];
   const { id } = await createHandout({ ownerUid: editor.uid, exerciseIds });
-  await openAs(page, editor, `/editor/handouts/${id}`);
+  await startAt(page, `/editor/handouts/${id}`, editor);
   await fill(page, { Titre: 'Mon titre' });
 
   await db.doc(`users/${editor.uid}`).update({ role: 'student' });
@@ -60,10 +61,10 @@ test('a handout is not saved over a newer one or without the role, and goes with
   await db.doc(`handouts/${id}`).update({ title: 'Un autre titre', version: 2 });
   await saveAndRead(page, 'Une version plus récente');
   await expect(field(page, 'Titre')).toHaveValue('Mon titre');
-  expect(await readAll('handouts')).toMatchObject([{ title: 'Un autre titre' }]);
+  expect(await readCollection('handouts')).toMatchObject([{ title: 'Un autre titre' }]);
 
   await confirm(page, 'Supprimer la fiche', 'Supprimer');
   await expect(heading(page, 'Pas encore de fiche')).toBeVisible();
-  expect(await readAll('handoutItems')).toEqual([]);
-  expect(await readAll('exercises')).toHaveLength(1);
+  expect(await readCollection('handoutItems')).toEqual([]);
+  expect(await readCollection('exercises')).toHaveLength(1);
 });

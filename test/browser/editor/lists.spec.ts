@@ -1,30 +1,21 @@
-import { shown } from '@/test/browser/finding/steps';
+import { expectRefusal } from '@/test/browser/support/faults';
+import { expect, test } from '@/test/browser/support/fixtures';
 import {
   button,
   card,
-  expectStored,
+  field,
   heading,
+  shown,
   toast,
   toggle,
-} from '@/test/browser/support/exercise-screen';
-import { expectRefusal } from '@/test/browser/support/faults';
-import { expect, test } from '@/test/browser/support/fixtures';
+} from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createEditor, createExercise, createLesson } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import {
-  choose,
-  confirm,
-  expectRows,
-  field,
-  fill,
-  LAPTOP,
-  openAs,
-  readAll,
-  rows,
-  saveAndRead,
-  section,
-} from './steps';
+import { choose, confirm, expectRows, fill, LAPTOP, rows, saveAndRead, section } from './steps';
 
 test.use({ viewport: LAPTOP });
 
@@ -49,7 +40,7 @@ test('narrowing reaches every exercise, and no request reads more than a page', 
     if (/runQuery/.test(response.url())) sizes.push(response.json().then(({ length }) => length));
   });
 
-  await openAs(page, editor, '/editor');
+  await startAt(page, '/editor', editor);
   await expect(shown(page, '35 exercices')).toBeVisible();
   await fill(page, { 'Chercher un titre': 'BENEF etud' });
   await expectRows(page, ['Étude d’un bénéfice']);
@@ -88,16 +79,16 @@ test('several exercises are published at once, and one with a problem says why n
   await createExercise({ ...mine, title: 'Le fautif', statement: '$\\fracc{1}$' });
   await createExercise({ ...mine, title: 'Le sien', ownerUid: 'colleague' });
 
-  await openAs(page, editor, '/editor/exercises');
+  await startAt(page, '/editor/exercises', editor);
   await toggle(page, 'Cocher les 3 non publiés').click();
   expectRefusal(page, /saveExercise/);
   await button(page, 'Publier 3 exercices').click();
   await expect(toast(page, '2 exercices publiés. 1 refusé')).toBeVisible();
   await expect(card(page, 'Le fautif')).toContainText(/Corrige les problèmes.*Non publié/);
   await expect(card(page, 'Le sien')).toContainText(/Lecture seule.*Non publié/);
-  const [lesson] = await readAll('lessons');
+  const [lesson] = await readCollection('lessons');
   expect(lesson?.exerciseIds.sort()).toEqual(sound.map(({ id }) => id).sort());
-  expect(await readAll('resources')).toMatchObject(resources);
+  expect(await readCollection('resources')).toMatchObject(resources);
 });
 
 test('a lesson is not saved over a newer one, and content is deleted once nothing depends on it', async ({
@@ -105,7 +96,7 @@ test('a lesson is not saved over a newer one, and content is deleted once nothin
 }) => {
   const editor = await createEditor();
   const { lessonId, title } = await createExercise({ ownerUid: editor.uid, solution: {} });
-  await openAs(page, editor, `/editor/lessons/${lessonId}`);
+  await startAt(page, `/editor/lessons/${lessonId}`, editor);
   await fill(page, { Titre: 'Dérivées' });
   await db.doc(`lessons/${lessonId}`).update({ order: 7 });
   await saveAndRead(page, 'Une version plus récente');
@@ -127,5 +118,5 @@ test('a lesson is not saved over a newer one, and content is deleted once nothin
     await confirm(page, `Supprimer ${what}`, 'Supprimer');
     await expect(heading(page, empty)).toBeVisible();
   }
-  expect(await readAll('subjects')).toEqual([]);
+  expect(await readCollection('subjects')).toEqual([]);
 });

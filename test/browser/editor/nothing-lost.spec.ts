@@ -1,23 +1,24 @@
 import { HOUR } from '@/core/time';
-import { openTab, sheet, shown } from '@/test/browser/finding/steps';
-import { button, expectStored, heading, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import {
+  button,
+  field,
+  heading,
+  openTab,
+  select,
+  sheet,
+  shown,
+  toast,
+} from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startAt } from '@/test/browser/support/start';
 import { auth, db } from '@/test/support/admin';
 import { createEditor, createLesson } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
-import {
-  choose,
-  confirm,
-  field,
-  fill,
-  openAs,
-  openOwnExercise,
-  readAll,
-  saveAndRead,
-  select,
-} from './steps';
+import { choose, confirm, fill, openOwnExercise, saveAndRead } from './steps';
 
 const TYPED = { Titre: 'Une tangente', Énoncé: 'Soit $f(x) = x^2$.', Consignes: 'Justifie.' };
 
@@ -26,7 +27,7 @@ test('a new exercise survives a reload and a lost answer, and is created once', 
   network,
 }) => {
   await createLesson();
-  await openAs(page, await createEditor(), '/editor/exercises/new');
+  await startAt(page, '/editor/exercises/new', await createEditor());
   await choose(page, 'Leçon', 'Dérivation');
   await fill(page, TYPED);
   await openTab(page, 'Corrigé');
@@ -39,7 +40,7 @@ test('a new exercise survives a reload and a lost answer, and is created once', 
   await network.restore();
   await button(page, 'Réessayer').click();
   await expect(toast(page, 'Enregistré, sans être publié.')).toBeVisible();
-  const exercises = await readAll('exercises');
+  const exercises = await readCollection('exercises');
   expect(exercises).toMatchObject([{ title: TYPED.Titre, version: 1 }]);
   await expectStored(`solutions/${exercises[0]?.id}`, { text: 'On trouve six.' });
   await expect(page).toHaveURL(new RegExp(`/editor/exercises/${exercises[0]?.id}`));
@@ -51,7 +52,7 @@ test('a new exercise survives a reload and a lost answer, and is created once', 
     await fill(page, { ...TYPED, Titre: 'La suivante' });
     await button(page, 'Enregistrer').dblclick();
     await expect(shown(page, 'Exercice créé.')).toBeVisible();
-    expect(await readAll('exercises')).toHaveLength(2);
+    expect(await readCollection('exercises')).toHaveLength(2);
   });
 });
 

@@ -1,15 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { button, markup, toast } from '@/test/browser/support/exercise-screen';
-import { signIn } from '@/test/browser/support/sign-in';
-import { db } from '@/test/support/admin';
+import { button, field, markup, select, toast } from '@/test/browser/support/locators';
+import { startAt } from '@/test/browser/support/start';
 import { createEditor, createExercise } from '@/test/support/data';
 
 export const LAPTOP = { width: 1280, height: 800 };
 
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const select = (page: Page, name: string) =>
-  page.getByRole('combobox', { name, exact: true });
 export const publishSwitch = (page: Page) => page.getByRole('switch', { name: 'Publié' });
 export const preview = (page: Page) => markup(page, 'Ce que voit l’élève');
 
@@ -23,16 +19,11 @@ export const rows = (page: Page) =>
 export const expectRows = (page: Page, titles: string[]) =>
   expect(rows(page)).toHaveText(titles.map((title) => new RegExp(title)));
 
-export async function openAs(page: Page, account: Parameters<typeof signIn>[1], route: string) {
-  await page.goto(route);
-  await signIn(page, account);
-}
-
 /** An editor on the form of an exercise of their own. */
 export async function openOwnExercise(page: Page, fields?: Parameters<typeof createExercise>[0]) {
   const editor = await createEditor();
   const exercise = await createExercise({ ownerUid: editor.uid, ...fields });
-  await openAs(page, editor, `/editor/exercises/${exercise.id}`);
+  await startAt(page, `/editor/exercises/${exercise.id}`, editor);
   await expect(field(page, 'Titre')).toHaveValue(exercise.title);
   return { editor, exercise, path: `exercises/${exercise.id}` };
 }
@@ -62,8 +53,4 @@ export async function addFigure(page: Page, mimeType: string, buffer: Buffer) {
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Figure').click();
   await (await choosing).setFiles({ name: 'figure', mimeType, buffer });
-}
-
-export async function readAll(collection: string) {
-  return (await db.collection(collection).get()).docs.map((each) => each.data());
 }

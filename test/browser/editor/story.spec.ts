@@ -1,27 +1,28 @@
-import { openTab, shown } from '@/test/browser/finding/steps';
 import { driveClock } from '@/test/browser/support/clock';
+import { expect, test } from '@/test/browser/support/fixtures';
 import {
   button,
   card,
+  field,
   heading,
   markup,
+  openTab,
+  shown,
   toast,
   toggle,
-} from '@/test/browser/support/exercise-screen';
-import { expect, test } from '@/test/browser/support/fixtures';
-import { signIn } from '@/test/browser/support/sign-in';
+} from '@/test/browser/support/locators';
+import { askToSignOut, signIn } from '@/test/browser/support/sign-in';
+import { startAt } from '@/test/browser/support/start';
 import { createEditor, createStudent } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
 import {
   addFigure,
   choose,
-  field,
   fill,
   LAPTOP,
-  openAs,
   preview,
   publishSwitch,
-  readAll,
   saveAndRead,
   section,
 } from './steps';
@@ -38,7 +39,7 @@ test('from an empty database to a corrected and verified solution', async ({
   await page.setViewportSize(LAPTOP);
 
   await test.step('an editor creates a subject and a lesson', async () => {
-    await openAs(page, owner, '/editor');
+    await startAt(page, '/editor', owner);
     await section(page, 'Matières').click();
     await button(page, 'Nouvelle matière').click();
     await saveAndRead(page, 'Matière enregistrée.');
@@ -99,8 +100,7 @@ test('from an empty database to a corrected and verified solution', async ({
     await button(page, 'Retour').click();
     await expect(heading(page, 'Signalements')).toBeVisible();
     await button(page, 'Espace élève').click();
-    await openTab(page, 'Profil');
-    await card(page, 'déconnecter').click();
+    await askToSignOut(page);
   });
 
   await test.step('a colleague cannot change it, but verifies it and resolves the report', async () => {
@@ -123,8 +123,8 @@ test('from an empty database to a corrected and verified solution', async ({
     await section(page, 'Signalements').click();
     await button(page, 'Résoudre').click();
     await expect(heading(page, 'Aucun signalement en attente')).toBeVisible();
-    expect(await readAll('reports')).toMatchObject([{ state: 'resolved' }]);
-    expect(await readAll('solutions')).toMatchObject([
+    expect(await readCollection('reports')).toMatchObject([{ state: 'resolved' }]);
+    expect(await readCollection('solutions')).toMatchObject([
       { ownerUid: owner.uid, verifiedBy: colleague.uid, verifiedAt: expect.anything() },
     ]);
   });

@@ -1,11 +1,12 @@
-import { openTab, shown } from '@/test/browser/finding/steps';
-import { button, card, expectStored, markup, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, markup, openTab, shown, toast } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createEditor, createExercise, createReport, SOLUTION_TEXT } from '@/test/support/data';
 
-import { expectRows, fill, openAs, openOwnExercise, publishSwitch, saveAndRead } from './steps';
+import { expectRows, fill, openOwnExercise, publishSwitch, saveAndRead } from './steps';
 
 test('a change to the statement or the solution voids the verdict, and one tap renews it', async ({
   page,
@@ -29,7 +30,7 @@ test('a change to the statement or the solution voids the verdict, and one tap r
 
 test('a verdict on text that has changed is refused until it is read again', async ({ page }) => {
   const { id } = await createExercise({ solution: { status: 'pending' } });
-  await openAs(page, await createEditor(), `/editor/verify/${id}`);
+  await startAt(page, `/editor/verify/${id}`, await createEditor());
   await expect(markup(page, 'Corrigé')).toContainText(SOLUTION_TEXT);
   await db.doc(`solutions/${id}`).update({ text: 'Tout autre chose.', version: 2 });
 
@@ -59,7 +60,7 @@ test('reports are grouped, oldest first; any editor writes a missing solution or
   const typo = await createReport('b', recent.id, { createdAt: 2_000, reason: 'typo' });
   await createReport('c', old.id, { createdAt: 3_000, reason: 'other' });
 
-  await openAs(page, editor, '/editor/reports');
+  await startAt(page, '/editor/reports', editor);
   await expectRows(page, [old.title, recent.title]);
   await expect(page.getByRole('group')).toHaveText([/dans le corrigé/, /Autre/, /de frappe/]);
 

@@ -1,10 +1,11 @@
-import { markDone, openTab } from '@/test/browser/finding/steps';
-import { button, card, expectStored, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, openTab, toast } from '@/test/browser/support/locators';
+import { expectStored, markDone } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createEditor, createExercise, createLesson } from '@/test/support/data';
 
-import { choose, confirm, LAPTOP, openAs, publishSwitch, saveAndRead } from './steps';
+import { choose, confirm, LAPTOP, publishSwitch, saveAndRead } from './steps';
 
 test.use({ viewport: LAPTOP });
 
@@ -30,7 +31,7 @@ test('withdrawing and moving keep every count and the progress right, with no re
     await expect(card(page, 'Mathématiques')).toHaveAccessibleName(text);
   }
 
-  await openAs(page, editor, '/');
+  await startAt(page, '/', editor);
   await expect(card(page, 'Mathématiques')).toContainText('2 exercices');
 
   await openItsForm();

@@ -1,18 +1,19 @@
+import { expect, test } from '@/test/browser/support/fixtures';
 import {
   button,
   card,
-  expectStored,
   expectTimer,
   heading,
   markup,
-  startInLesson,
+  offlineStrip,
   toast,
-} from '@/test/browser/support/exercise-screen';
-import { expect, test } from '@/test/browser/support/fixtures';
+} from '@/test/browser/support/locators';
+import { FUNCTIONS, reconnect } from '@/test/browser/support/network';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startInLesson } from '@/test/browser/support/start';
+import { watchRequests } from '@/test/browser/support/watch';
 import { createExercise, createStudent, SOLUTION_TEXT } from '@/test/support/data';
-
-import { FUNCTIONS, offlineStrip, reconnect, watchRequests } from './steps';
 
 test('a slow network says that the app is trying; a silent one ends as offline', async ({
   page,

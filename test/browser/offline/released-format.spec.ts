@@ -1,17 +1,11 @@
-import {
-  button,
-  card,
-  expectStored,
-  expectTimer,
-  markup,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, expectTimer, markup } from '@/test/browser/support/locators';
+import { ALL_BUT_AUTH, reconnect } from '@/test/browser/support/network';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
 import { loadDocuments, V1, WAITING_ID } from '@/test/fixtures/released-formats';
 import { db } from '@/test/support/admin';
 import { createAccount } from '@/test/support/data';
-
-import { ALL_BUT_AUTH, reconnect } from './steps';
 
 test('a phone left by version 1 opens whole offline, and its waiting work is sent', async ({
   page,

@@ -1,20 +1,20 @@
-import { watchForText } from '@/test/browser/account/steps';
 import { driveClock } from '@/test/browser/support/clock';
+import { expectRefusal } from '@/test/browser/support/faults';
+import { expect, test } from '@/test/browser/support/fixtures';
 import {
   button,
   card,
-  expectStored,
   expectTimer,
   markup,
-  startInLesson,
+  offlineStrip,
   toggle,
-} from '@/test/browser/support/exercise-screen';
-import { expectRefusal } from '@/test/browser/support/faults';
-import { expect, test } from '@/test/browser/support/fixtures';
+} from '@/test/browser/support/locators';
+import { reconnect } from '@/test/browser/support/network';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startInLesson } from '@/test/browser/support/start';
+import { watchForText } from '@/test/browser/support/watch';
 import { createExercise, SOLUTION_TEXT } from '@/test/support/data';
-
-import { offlineStrip, reconnect } from './steps';
 
 test('a lesson opened once is worked offline; its solution comes, counts and stays', async ({
   page,

@@ -8,7 +8,9 @@ import { LOOPBACK } from '@/dev/addresses';
 import { checkAccess } from '@/test/browser/support/access';
 import { expectError } from '@/test/browser/support/faults';
 import { expect, test as base } from '@/test/browser/support/fixtures';
+import { heading, openTab } from '@/test/browser/support/locators';
 import { signIn } from '@/test/browser/support/sign-in';
+import { watchRequests } from '@/test/browser/support/watch';
 import { createExercise, createStudent } from '@/test/support/data';
 
 const test = base.extend<{ reports: string[] }>({
@@ -53,8 +55,7 @@ test('a link that crashes the app leaves a way home, and with no DSN nothing is 
   page,
 }) => {
   const { id, title } = await createExercise();
-  const requested: string[] = [];
-  page.on('request', (request) => requested.push(request.url()));
+  const requested = watchRequests(page);
   await breakScreen(page, title, 'Broken');
   await signIn(page, await createStudent());
 
@@ -63,7 +64,7 @@ test('a link that crashes the app leaves a way home, and with no DSN nothing is 
   await checkAccess(page);
   await page.getByRole('button', { name: 'Retour à l’accueil' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Salut, Awa' })).toBeVisible();
+  await expect(heading(page, 'Salut, Awa')).toBeVisible();
   expect(requested.filter((url) => /sentry|envelope/.test(url))).toEqual([]);
 });
 
@@ -81,14 +82,14 @@ test('each crash is reported once, with nothing of the student’s', async ({ pa
   const message = secrets.map((secret) => `${secret} 3/4:1`).join('\n');
   await breakScreen(page, 'Profil', message);
   await signIn(page, student);
-  await page.getByRole('tab', { name: 'Recherche' }).click();
+  await openTab(page, 'Recherche');
   await page.getByRole('searchbox').fill('mangue');
   await expect(page.getByRole('heading', { name: /^Aucun résultat/ })).toBeVisible();
   expect(reports).toEqual([]);
 
   await page.evaluate((message) => void Promise.reject(new RangeError(message)), message);
   await expect.poll(() => reports.length).toBe(1);
-  await page.getByRole('tab', { name: 'Profil' }).click();
+  await openTab(page, 'Profil');
   await expect(crashHeading(page)).toBeVisible();
   await expect.poll(() => reports.length).toBe(2);
 

@@ -1,4 +1,5 @@
 import { expect, test } from '@/test/browser/support/fixtures';
+import { heading, openTab } from '@/test/browser/support/locators';
 import { signIn } from '@/test/browser/support/sign-in';
 import { createExercise, createStudent } from '@/test/support/data';
 
@@ -10,7 +11,7 @@ test('each page names itself, in French', async ({ page }) => {
 
   await signIn(page, await createStudent());
   for (const name of ['Recherche', 'Fiches', 'Profil', 'Accueil']) {
-    await page.getByRole('tab', { name }).click();
+    await openTab(page, name);
     await expect(page).toHaveTitle(`${name} · Leerna`);
   }
   for (const name of ['Mathématiques', 'Dérivation', title]) {
@@ -31,10 +32,10 @@ test('an unknown address says so and leads home, through sign-in if need be', as
 
   await page.goto('/subject/histoire');
   await goHome();
-  await expect(page.getByRole('heading', { name: 'Salut, Awa' })).toBeVisible();
+  await expect(heading(page, 'Salut, Awa')).toBeVisible();
 
   await page.goto('/_sitemap');
-  await expect(page.getByRole('heading', { name: 'Page introuvable' })).toBeVisible();
+  await expect(heading(page, 'Page introuvable')).toBeVisible();
 });
 
 for (const { locale, lang, title, field } of [

@@ -1,11 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-import type { BrowserContext, Route } from '@playwright/test';
+import { type BrowserContext, expect, type Page, type Route } from '@playwright/test';
 
 import { TEST_PORTS } from '@/test/support/addresses';
 
+import type { DrivenClock } from './clock';
+import { offlineStrip } from './locators';
+
 const { auth, firestore, functions } = TEST_PORTS;
 const EMULATORS = new RegExp(`^http://[^/]+:(${auth}|${firestore}|${functions})/`);
+export const FUNCTIONS = new RegExp(`:${functions}/`);
+export const ALL_BUT_AUTH = new RegExp(`:(${firestore}|${functions})/`);
 
 type Treatment = (route: Route) => unknown;
 const deliver: Treatment = (route) => route.fallback();
@@ -36,8 +39,6 @@ export function networkOf(context: BrowserContext) {
     silence: (only?: RegExp) => impose((route) => held.push(route), only),
     /** Requests arrive, but their answers do not. */
     loseAnswers: (only?: RegExp) => impose((route) => route.fetch().then(() => drop(route)), only),
-    slow: (delayMs: number, only?: RegExp) =>
-      impose((route) => sleep(delayMs).then(() => deliver(route)), only),
     /** Requests that had no answer now fail, or arrive late. */
     async restore({ deliverLate = false } = {}) {
       fault = undefined;
@@ -47,3 +48,13 @@ export function networkOf(context: BrowserContext) {
 }
 
 export type Network = ReturnType<typeof networkOf>;
+
+/** Nothing tells the app, as when data credit is topped up: it finds out by its own next try. */
+export async function reconnect(page: Page, network: Network, clock: DrivenClock) {
+  await expect(offlineStrip(page)).toBeVisible();
+  await network.restore();
+  await expect(async () => {
+    await clock.pass(5);
+    expect(await offlineStrip(page).count()).toBe(0);
+  }).toPass({ intervals: [20] });
+}

@@ -1,12 +1,8 @@
 import { leaveApp, returnToApp } from '@/test/browser/support/background';
-import {
-  button,
-  expectStored,
-  expectTimer,
-  markup,
-  startInLesson,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, expectTimer, markup } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startInLesson } from '@/test/browser/support/start';
 import { SOLUTION_TEXT } from '@/test/support/data';
 
 test('acceptance check 3: two minutes on an exercise open its verified solution', async ({

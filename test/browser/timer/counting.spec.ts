@@ -1,13 +1,8 @@
 import { HOUR } from '@/core/time';
-import {
-  button,
-  expectStored,
-  expectTimer,
-  heading,
-  startInLesson,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, expectTimer, heading, sheet, toggle } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startInLesson } from '@/test/browser/support/start';
 import { createExercise } from '@/test/support/data';
 
 test('not a second is gained from the date, a suspension or a sheet', async ({ page, clock }) => {
@@ -25,7 +20,7 @@ test('not a second is gained from the date, a suspension or a sheet', async ({ p
   await expectTimer(page, '01:55');
 
   await button(page, 'Signaler').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(sheet(page)).toBeVisible();
   await clock.pass(30);
   await page.keyboard.press('Escape');
   await clock.work(1);
@@ -62,5 +57,5 @@ test('an app killed at 01:47 has lost at most 5 s', async ({ page, clock, networ
     addEventListener('visibilitychange', (event) => event.stopPropagation(), { capture: true }),
   );
   await page.reload();
-  await expect(page.getByRole('timer')).toContainText(/01:(4[7-9]|5[0-2])/);
+  await expectTimer(page, /01:(4[7-9]|5[0-2])/);
 });

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { DAY, utcDay } from '@/core/time';
-import {
-  button,
-  expectStored,
-  heading,
-  startInLesson,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, heading, toggle } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startInLesson } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createExercise, createStudent } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
 const sign = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 
@@ -88,5 +85,5 @@ test('an unknown, unpublished or malformed id gives a plain page with a way home
     await button(page, 'Retour à l’accueil').click();
     await expect(heading(page, 'Salut, Awa')).toBeVisible();
   }
-  expect((await db.collection('attempts').get()).size).toBe(0);
+  expect(await readCollection('attempts')).toEqual([]);
 });

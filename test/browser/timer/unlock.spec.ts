@@ -1,15 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { HOUR } from '@/core/time';
-import {
-  button,
-  expectStored,
-  expectTimer,
-  heading,
-  markup,
-  startInLesson,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, expectTimer, heading, markup } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startInLesson } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createAttempt, SOLUTION_TEXT } from '@/test/support/data';
 
@@ -34,11 +29,9 @@ test('with no solution, then a draft, the time stands for when the solution come
   await expectTimer(page, 'Corrigé pas encore disponible');
 
   await writeSolution('draft');
-  await expect(page.getByRole('timer')).toContainText(/00:20.*Corrigé en préparation/);
+  await expectTimer(page, /00:20.*Corrigé en préparation/);
   await clock.work(20);
-  await expect(page.getByRole('timer')).toContainText(
-    /en préparation.*temps de travail est acquis/,
-  );
+  await expectTimer(page, /en préparation.*temps de travail est acquis/);
 
   await writeSolution('pending');
   await button(page, 'Voir le corrigé').click();
@@ -55,7 +48,7 @@ test('more time than the account has existed waits for the server, then opens', 
   await page.goto(`/exercise/${exercise.id}/solution`);
   await expect(heading(page, 'Cherche d’abord')).toBeVisible();
   await button(page, 'Aller à l’exercice').click();
-  await expect(page.getByRole('timer')).toContainText(/Corrigé disponible dans (5\d|60):\d\d/);
+  await expectTimer(page, /Corrigé disponible dans (5\d|60):\d\d/);
 
   await db
     .doc(`users/${student.uid}`)

@@ -1,8 +1,7 @@
 import { expect, type FrameLocator, test } from '@playwright/test';
 
 import { buildMarkupPage } from '@/scripts/build/markup-page';
-
-import { openMarkupPage, SAMPLE_FIGURE } from './support/markup-page';
+import { openMarkupPage, SAMPLE_FIGURE } from '@/test/browser/support/markup-page';
 
 const tex = String.raw;
 const SUM = [...'abcdefghijklmn'].join('+');

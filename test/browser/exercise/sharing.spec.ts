@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { startAt } from '@/test/browser/finding/steps';
-import {
-  button,
-  expectStored,
-  heading,
-  toast,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, heading, toast, toggle } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { APP_URL } from '@/test/support/addresses';
-import { db } from '@/test/support/admin';
 import { createExercise } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
 const TITLE = 'L’enclos & <la> clôture à 5 $';
 const LINK = `${APP_URL}/exercise/enclos`;
@@ -29,8 +24,6 @@ async function provideShareSheet(page: Page) {
   return shareSheet;
 }
 
-const countShareEvents = async () => (await db.collection('shareEvents').get()).size;
-
 test.beforeEach(() => createExercise({ id: 'enclos', title: TITLE }));
 
 test('acceptance check 8: a share holds the title and a link to the exercise, and counts one', async ({
@@ -41,7 +34,7 @@ test('acceptance check 8: a share holds the title and a link to the exercise, an
   await startAt(page, '/exercise/enclos');
   await button(page, 'Partager').click();
   await expectStored('exercises/enclos', { shareCount: 1 });
-  expect(await countShareEvents()).toBe(1);
+  expect(await readCollection('shareEvents')).toHaveLength(1);
 
   const [words, link] = messages[0].split('\n');
   expect(words).toContain(TITLE);
@@ -68,7 +61,7 @@ test('a dismissed sheet counts nothing, and a share whose answer is lost counts 
   await Promise.all([page.waitForResponse(/recordShare/), network.restore()]);
   expect(shareSheet.messages).toHaveLength(2);
   await expectStored('exercises/enclos', { shareCount: 1 });
-  expect(await countShareEvents()).toBe(1);
+  expect(await readCollection('shareEvents')).toHaveLength(1);
 });
 
 test('a browser with no share sheet copies the link', async ({ page, context }) => {

@@ -1,15 +1,14 @@
 import type { Page, Route } from '@playwright/test';
 
 import type { Resource } from '@/core/schemas/resource';
-import { sheet, shown, startAt } from '@/test/browser/finding/steps';
-import { button, card, toast } from '@/test/browser/support/exercise-screen';
 import { expectError } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, sheet, shown, toast } from '@/test/browser/support/locators';
+import { startAt } from '@/test/browser/support/start';
+import { watchOpenedLinks } from '@/test/browser/support/watch';
 import { APP_URL } from '@/test/support/addresses';
-import { db } from '@/test/support/admin';
 import { createExercise } from '@/test/support/data';
-
-import { watchOpenedLinks } from './outside';
+import { readCollection } from '@/test/support/database';
 
 /** Another origin than the app's. Only this file's routes answer there. */
 const SITE = `${APP_URL.replace('http:', 'https:')}/site/`;
@@ -109,8 +108,7 @@ test('a broken resource says so, and offers a report with its reason chosen', as
   await expect(page.getByRole('radio', { name: 'Ressource indisponible' })).toBeChecked();
   await button(page, 'Envoyer').click();
   await expect(toast(page, 'Merci, nous allons vérifier.')).toBeVisible();
-  const { docs } = await db.collection('reports').get();
-  expect(docs.map((report) => report.get('reason'))).toEqual(['broken_resource']);
+  expect(await readCollection('reports')).toMatchObject([{ reason: 'broken_resource' }]);
 });
 
 test('offline, a resource is not called broken', async ({ page, network }) => {

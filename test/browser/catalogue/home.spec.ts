@@ -1,9 +1,9 @@
 import { MINUTE } from '@/core/time';
-import { button, card, heading, toggle } from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, card, heading, toggle } from '@/test/browser/support/locators';
+import { createFilledLesson, markDone } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createAttempt, createStudent } from '@/test/support/data';
-
-import { createFilledLesson, markDone, startAt } from './steps';
 
 test('the track’s lessons come first, none is hidden, and an exercise is three taps away', async ({
   page,

@@ -1,17 +1,19 @@
 import type { Page, Route } from '@playwright/test';
 
 import { keyOf } from '@/lib/storage/format';
-import {
-  createFilledLesson,
-  markDone,
-  markUnlocked,
-  openTab,
-  shown,
-  startAt,
-} from '@/test/browser/finding/steps';
-import { button, card, heading, markup, toggle } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import {
+  button,
+  card,
+  heading,
+  markup,
+  openTab,
+  shown,
+  toggle,
+} from '@/test/browser/support/locators';
+import { createFilledLesson, markDone, markUnlocked } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createExercise, createHandout, createStudent } from '@/test/support/data';
 
 const rows = (page: Page) => page.getByRole('button', { name: 'Facile' });

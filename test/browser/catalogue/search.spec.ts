@@ -1,26 +1,19 @@
 import type { Page, Route } from '@playwright/test';
 
+import { expect, test } from '@/test/browser/support/fixtures';
+import { exerciseCards, expectCards, filterBy, sortBy } from '@/test/browser/support/lists';
 import {
   button,
   card,
-  expectStored,
   heading,
   markup,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
-import { expect, test } from '@/test/browser/support/fixtures';
-import { db } from '@/test/support/admin';
-
-import {
-  createFilledLesson,
-  exerciseCards,
-  expectCards,
-  filterBy,
   openTab,
   shown,
-  sortBy,
-  startAt,
-} from './steps';
+  toggle,
+} from '@/test/browser/support/locators';
+import { createFilledLesson, expectStored } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
+import { db } from '@/test/support/admin';
 
 const box = (page: Page) => page.getByRole('searchbox');
 

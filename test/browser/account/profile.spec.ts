@@ -1,17 +1,10 @@
-import {
-  markDone,
-  markUnlocked,
-  openTab,
-  sheet,
-  shown,
-  startAt,
-} from '@/test/browser/finding/steps';
-import { button, expectStored, toggle } from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, openTab, sheet, shown, toggle } from '@/test/browser/support/locators';
+import { expectStored, markDone, markUnlocked } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
+import { startAt } from '@/test/browser/support/start';
+import { watchOpenedLinks } from '@/test/browser/support/watch';
 import { createExercise, createStudent, readDocument } from '@/test/support/data';
-
-import { watchOpenedLinks } from './outside';
 
 test('the profile gives the totals, three ways to support, and what is stored', async ({
   page,

@@ -1,8 +1,9 @@
-import { button, heading, markup } from '@/test/browser/support/exercise-screen';
+import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, expectTimer, heading, markup, shown } from '@/test/browser/support/locators';
+import { markUnlocked } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createExercise, createStudent } from '@/test/support/data';
-
-import { markUnlocked, shown, startAt } from './steps';
 
 const ANSWERS = ['Premier résultat', 'Deuxième résultat', 'Troisième résultat', 'Dernier résultat'];
 
@@ -61,5 +62,13 @@ test('an unnumbered solution shows whole, and one not earned says why it does no
   await page.goto('/exercise/locked/solution');
   await expect(heading(page, 'Cherche d’abord')).toBeVisible();
   await button(page, 'Aller à l’exercice').click();
-  await expect(page.getByRole('timer')).toContainText('Corrigé disponible dans');
+  await expectTimer(page, 'Corrigé disponible dans');
+});
+
+test('an unknown address says so, even one that names a property of every object', async ({
+  page,
+}) => {
+  expectRefusal(page, /batchGet|unlockSolution/);
+  await startAt(page, '/exercise/constructor/solution');
+  await expect(heading(page, 'Exercice introuvable')).toBeVisible();
 });

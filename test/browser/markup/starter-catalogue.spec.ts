@@ -2,8 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { starterCatalogueFolder } from '@/scripts/content/catalogue';
 import { readCatalogue } from '@/scripts/content/read/read-catalogue';
-
-import { openMarkupPage } from './support/markup-page';
+import { openMarkupPage } from '@/test/browser/support/markup-page';
 
 test('the whole catalogue fits 320 px, with every figure drawn', async ({ page }) => {
   test.slow();

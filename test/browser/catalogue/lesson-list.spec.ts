@@ -1,19 +1,10 @@
 import { checkAccess } from '@/test/browser/support/access';
-import { button, card, heading } from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { exerciseCards, expectCards, filterBy, sortBy } from '@/test/browser/support/lists';
+import { button, card, heading, sheet, shown } from '@/test/browser/support/locators';
+import { createFilledLesson, markDone } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createAttempt, createStudent } from '@/test/support/data';
-
-import {
-  createFilledLesson,
-  exerciseCards,
-  expectCards,
-  filterBy,
-  markDone,
-  sheet,
-  shown,
-  sortBy,
-  startAt,
-} from './steps';
 
 test('acceptance check 6: Hard and Verified list only hard exercises with a verified solution', async ({
   page,

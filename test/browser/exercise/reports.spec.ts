@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { utcDay } from '@/core/time';
-import { markUnlocked, sheet, startAt } from '@/test/browser/finding/steps';
 import { checkAccess } from '@/test/browser/support/access';
-import { button, toast } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, sheet, toast } from '@/test/browser/support/locators';
+import { markUnlocked } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createExercise, createReport, createStudent } from '@/test/support/data';
+import { readCollection } from '@/test/support/database';
 
 const comment = (page: Page) => page.getByLabel('Commentaire');
-const readReports = async () =>
-  (await db.collection('reports').get()).docs.map((report) => report.data());
 
 test('acceptance check 9 (student): a report needs a reason, and is then stored as open', async ({
   page,
@@ -27,12 +27,12 @@ test('acceptance check 9 (student): a report needs a reason, and is then stored 
   await button(page, 'Envoyer').click();
   await expect(sheet(page)).toContainText('Le commentaire est limité à 500 caractères.');
   await checkAccess(page);
-  expect(await readReports()).toEqual([]);
+  expect(await readCollection('reports')).toEqual([]);
 
   await comment(page).fill('é'.repeat(500));
   await button(page, 'Envoyer').click();
   await expect(toast(page, 'Merci, nous allons vérifier.')).toBeVisible();
-  expect(await readReports()).toMatchObject([
+  expect(await readCollection('reports')).toMatchObject([
     {
       exerciseId: id,
       userId: uid,
@@ -82,7 +82,7 @@ test('from the solution, each refusal has its message and what was typed stays',
   await network.restore();
   await button(page, 'Réessayer').click();
   await expect(sheet(page)).toBeHidden();
-  expect(await readReports()).toMatchObject([
+  expect(await readCollection('reports')).toMatchObject([
     { reason: 'wrong_solution', comment: 'Il manque l’unité.' },
   ]);
 });

@@ -1,12 +1,11 @@
 import { utcDay } from '@/core/time';
-import { openTab, shown } from '@/test/browser/finding/steps';
 import { checkAccess } from '@/test/browser/support/access';
-import { button, heading } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, heading, openTab, shown } from '@/test/browser/support/locators';
 import { auth, db } from '@/test/support/admin';
 
-import { askForCode, codeField, codeIn, NUMBER } from './phone-steps';
+import { askForCode, codeField, codeIn, NUMBER } from './steps';
 
 const NO_SMS = 'Nous ne pouvons pas envoyer de SMS pour le moment.';
 

@@ -1,16 +1,9 @@
-import { button, card, expectStored, heading } from '@/test/browser/support/exercise-screen';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { expectCards, lookAtGrade } from '@/test/browser/support/lists';
+import { button, card, heading, openTab, shown } from '@/test/browser/support/locators';
+import { createFilledLesson, expectStored, markDone } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createExercise, createHandout, createStudent, readDocument } from '@/test/support/data';
-
-import {
-  createFilledLesson,
-  expectCards,
-  lookAtGrade,
-  markDone,
-  openTab,
-  shown,
-  startAt,
-} from './steps';
 
 test.beforeEach(async () => {
   await createFilledLesson({ grade: 11, title: 'Dérivation' }, [

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { button, card, heading, toggle } from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { expectCards, filterBy } from '@/test/browser/support/lists';
+import { button, card, heading, toggle } from '@/test/browser/support/locators';
+import { createFilledLesson, markUnlocked } from '@/test/browser/support/server-data';
+import { startAt } from '@/test/browser/support/start';
 import { createHandout, createStudent } from '@/test/support/data';
-
-import { createFilledLesson, expectCards, filterBy, markUnlocked, startAt } from './steps';
 
 async function finish(page: Page, title: string, nextStep: string) {
   await expect(heading(page, title)).toBeVisible();

@@ -1,9 +1,9 @@
+import { checkAccess } from '@/test/browser/support/access';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { button, markup } from '@/test/browser/support/locators';
+import { SAMPLE_FIGURE } from '@/test/browser/support/markup-page';
+import { startInLesson } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
-
-import { checkAccess } from './support/access';
-import { button, markup, startInLesson } from './support/exercise-screen';
-import { expect, test } from './support/fixtures';
-import { SAMPLE_FIGURE } from './support/markup-page';
 
 test('a figure enlarges on a tap, and is still there offline after a restart', async ({
   page,

@@ -1,29 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, startAt } from '@/test/browser/finding/steps';
 import { leaveApp, returnToApp } from '@/test/browser/support/background';
-import {
-  button,
-  expectStored,
-  heading,
-  toast,
-  toggle,
-} from '@/test/browser/support/exercise-screen';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { button, heading, openTab, toast, toggle } from '@/test/browser/support/locators';
+import { expectStored } from '@/test/browser/support/server-data';
 import { signIn } from '@/test/browser/support/sign-in';
-import { auth, db } from '@/test/support/admin';
+import { startAt } from '@/test/browser/support/start';
+import { auth } from '@/test/support/admin';
 import { createExercise, createReport, createStudent } from '@/test/support/data';
+import { readDatabase } from '@/test/support/database';
 
-import { askForCode, codeField, codeIn, NUMBER } from './phone-steps';
+import { askForCode, codeField, codeIn, NUMBER } from './steps';
 
-async function everythingOnServer() {
-  const collections = await Promise.all((await db.listCollections()).map((each) => each.get()));
-  const documents = collections.flatMap(({ docs }) =>
-    docs.map((doc) => [doc.ref.path, doc.data()]),
-  );
-  return JSON.stringify([documents, await auth.listUsers()]);
-}
+const everythingOnServer = async () =>
+  JSON.stringify([await readDatabase(), await auth.listUsers()]);
 
 const everythingOnPhone = async (page: Page) =>
   JSON.stringify(await page.context().storageState({ indexedDB: true }));
