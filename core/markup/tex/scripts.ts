@@ -1,5 +1,6 @@
 import { NotationError } from '@/core/markup/notation-error';
 import type { Notation, Notations } from './notation';
+import { checkDepth } from './size-limits';
 import type { TexNode } from './tree';
 
 export const DEGREE = '{}^{\\circ}';
@@ -26,7 +27,10 @@ const script: Notation = ({ command, cursor, math }) => {
   if (typeof head === 'string') {
     if (/^\d$/.test(head)) refuseMoreDigits(command, head, cursor.takeWhile(/^\d$/).join(''));
     if (head === '-') nodes.push(...cursor.takeWhile(/^\d$/));
-    if (head === '(') nodes.push(...cursor.until('(', ')'), ')');
+    if (head === '(') {
+      nodes.push(...cursor.until('(', ')'), ')');
+      checkDepth(nodes.filter((node) => node === '(').length);
+    }
     if (TAKES_ONE.test(head)) nodes.push(cursor.argument(head));
     if (TAKES_TWO.test(head)) nodes.push(cursor.argument(head), cursor.argument(head));
   }

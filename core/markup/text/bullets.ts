@@ -21,7 +21,7 @@ function list(state: StateBlock, start: number, end: number, silent: boolean): b
   const isIndented = (line: number) => (state.sCount[line] ?? 0) > (state.sCount[start] ?? 0) + 1;
   const continues = (line: number) => {
     const text = lineAt(state, line);
-    return isIndented(line) && /^[^|]/.test(text) && !isItem(text) && !readLabel(text);
+    return isIndented(line) && /^[^|][^\t]*$/.test(text) && !isItem(text) && !readLabel(text);
   };
 
   state.push('bullet_list_open', 'ul', 1);

@@ -16,6 +16,7 @@ describe('from a word processor', () => {
   test.each([
     ['Voici\nx\t0\t1\n$y$\t3\t500\nTracer.', ['x|0|1', 'y|3|500']],
     ['Voici\n\tA\tB\nFilles\t\t5', ['|A|B', 'Filles||5']],
+    ['- Voici\n\tA\tB\nFilles\t3\t5', ['|A|B', 'Filles|3|5']],
     ['x\t0\t1\nf(x)\t\t', ['x|0|1', 'f(x)||']],
     ['\tm\t\t2 kg\n\tv\t\t3 m/s', ['m|2 kg', 'v|3 m/s']],
     ['1.\tCalculer\na)\tDéduire\n•\tun\n•\tdeux', undefined],
