@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/core/limits';
+import { seemsToOpenSolution } from '@/core/solution-heading';
 
 import {
   idSchema,
@@ -27,6 +28,10 @@ export const ANSWER_KEY_STATUSES = ['verified', 'pending', 'none'] as const;
 export const answerKeyStatusSchema = z.enum(ANSWER_KEY_STATUSES);
 export type AnswerKeyStatus = z.infer<typeof answerKeyStatusSchema>;
 
+export const RELEVANCES = Array.from(
+  { length: LIMITS.relevance.max - LIMITS.relevance.min + 1 },
+  (_, step) => LIMITS.relevance.min + step,
+);
 export const relevanceSchema = wholeNumberSchema(LIMITS.relevance, 'relevance');
 
 const writtenByEditor = {
@@ -42,12 +47,18 @@ const writtenByEditor = {
   published: z.boolean(),
 };
 
+/** An exercise pasted whole would show its solution before it is earned. */
+const unsolvedSchema = requiredMarkupSchema.pipe(
+  z.string().refine((text) => !text.split('\n').some(seemsToOpenSolution), 'holdsSolution'),
+);
+
 /** What an editor or the content import sends. The subject and grade are the lesson's. */
 export const exerciseInputSchema = z.strictObject({
   ...writtenByEditor,
   id: idSchema,
   baseVersion: versionSchema.default(0),
-  instructions: requiredMarkupSchema,
+  statement: unsolvedSchema,
+  instructions: unsolvedSchema,
   resources: z.array(resourceInputSchema).max(LIMITS.resourcesPerExercise, 'resources').default([]),
 });
 export type ExerciseInput = z.infer<typeof exerciseInputSchema>;

@@ -66,6 +66,8 @@ export const validation = {
   searchLength: 'A search has at most {{limits.searchLength}} characters.',
   titleLength: 'A title has at most {{limits.titleLength}} characters.',
   markupLength: 'A text has at most {{limits.markupLength}} characters.',
+  holdsSolution:
+    'A line such as “Corrigé” or “Solution” seems to start the solution. Move it to the Solution tab.',
   position: 'Type a whole number from {{limits.position.min}} to {{limits.position.max}}.',
   relevance: 'Choose a relevance from {{limits.relevance.min}} to {{limits.relevance.max}}.',
   unlockMinutes:

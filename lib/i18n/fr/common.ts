@@ -69,6 +69,8 @@ export const validation = {
   searchLength: 'La recherche est limitée à {{limits.searchLength}} caractères.',
   titleLength: 'Le titre est limité à {{limits.titleLength}} caractères.',
   markupLength: 'Le texte est limité à {{limits.markupLength}} caractères.',
+  holdsSolution:
+    'Une ligne comme « Corrigé » ou « Solution » semble ouvrir le corrigé. Déplace-le dans l’onglet Corrigé.',
   position: 'Écris un nombre entier de {{limits.position.min}} à {{limits.position.max}}.',
   relevance: 'Choisis une pertinence de {{limits.relevance.min}} à {{limits.relevance.max}}.',
   unlockMinutes:

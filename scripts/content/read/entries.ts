@@ -1,3 +1,4 @@
+import { slugOf } from '@/core/slug';
 import type { ExerciseEntry, HandoutEntry, LessonEntry } from '@/scripts/content/catalogue';
 import type { Passage, SourceFile } from '@/scripts/content/problems';
 
@@ -6,7 +7,6 @@ import { exerciseHeaderSchema, handoutHeaderSchema, lessonHeaderSchema } from '.
 import type { Place, PlaceOf } from './layout';
 import { attachPictures } from './pictures';
 import { readSections } from './sections';
-import { slugOf } from './slug';
 import { passageOf } from './text';
 
 /** An open file. Its texts and checks are set aside even if it is faulty, so one run finds all. */

@@ -6,7 +6,7 @@ import { titleSchema } from '@/core/schemas/fields';
 import { type Resource, resourceInputSchema } from '@/core/schemas/resource';
 import type { Track } from '@/core/schemas/school';
 
-import { slugOf } from './slug';
+import { slugOf } from '@/core/slug';
 
 // The front matter of each kind of file: the core schemas, fed with values as teachers type them.
 

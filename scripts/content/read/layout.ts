@@ -5,7 +5,7 @@ import { LIMITS } from '@/core/limits';
 import { idSchema, positionSchema } from '@/core/schemas/fields';
 import { type Grade, GRADES, SUBJECT_IDS, type SubjectId } from '@/core/schemas/school';
 
-import { slugOf } from './slug';
+import { slugOf } from '@/core/slug';
 
 /** What a file's path says about it. */
 export type Place = { path: string; id: string; subjectId: SubjectId; grade: Grade } & (

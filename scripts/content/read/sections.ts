@@ -1,6 +1,7 @@
+import { slugOf } from '@/core/slug';
+import { seemsToOpenSolution } from '@/core/solution-heading';
 import type { Passage, SourceFile } from '@/scripts/content/problems';
 
-import { slugOf } from './slug';
 import { passageOf } from './text';
 
 const HEADINGS = { statement: '## Énoncé', instructions: '## Consignes', solution: '## Corrigé' };
@@ -15,23 +16,6 @@ const SECTION_BY_SLUG = new Map<string, Section>([
 
 export function sectionOpenedBy(line: string): Section | undefined {
   return /^\s*#/.test(line) ? SECTION_BY_SLUG.get(slugOf(line)) : undefined;
-}
-
-/** `**Corrigé**`, `II. Corrigé`, `### Corigé`, `Solution :`, but not `### Solution tampon`. */
-function seemsToOpenSolution(line: string): boolean {
-  const label = slugOf(line.split(':')[0] ?? '');
-  const correction =
-    /^(cor+i?[gj]i?e+[rs]?|cor+ections?)(-(detaillee?|type|\d+|de-l-exercice.*))?$/;
-  const numbered = /^\w{1,3}-?(corrige|correction)$/;
-  const answer = /^(solution|reponses)(-(detaillees?|de-l-exercice.*))?$/;
-  const heading = slugOf(/#(.*)/.exec(line)?.[1] ?? '');
-  return (
-    correction.test(label) ||
-    numbered.test(slugOf(line)) ||
-    // A lone lower-case word is the end of a wrapped sentence.
-    (answer.test(slugOf(line)) && !/^\s*\p{Ll}/u.test(line)) ||
-    /^(cor+i?g|.{0,3}rige$|solutions$|reponse$)/.test(heading)
-  );
 }
 
 /** Cuts an exercise's body at its headings, refusing whatever could put a solution on show. */

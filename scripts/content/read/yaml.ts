@@ -1,6 +1,6 @@
 import { type Document, isMap, isScalar, parseDocument, visit, type YAMLError } from 'yaml';
 
-import { slugOf } from './slug';
+import { slugOf } from '@/core/slug';
 
 type Fault = { offset: number; message: string };
 
