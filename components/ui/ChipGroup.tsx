@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Chip } from './Chip';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
-import type { Option } from './SelectOption';
+import type { Option } from './options';
 
 interface Props<T> extends FieldFrameProps {
   options: Option<T>[];

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
-import type { Option } from './SelectOption';
+import type { Option } from './options';
 import { Text } from './Text';
 
 interface Props<T> {

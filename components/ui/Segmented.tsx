@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import type { Option } from './SelectOption';
+import type { Option } from './options';
 import { Text } from './Text';
 
 interface Props<T> {

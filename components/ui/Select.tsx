@@ -6,7 +6,8 @@ import { colors, radii } from '@/constants/design';
 
 import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
-import { type Option, OptionChoice, SelectOption } from './SelectOption';
+import type { Option } from './options';
+import { OptionChoice, SelectOption } from './SelectOption';
 import { Text } from './Text';
 import { useListPlacement } from './useListPlacement';
 

@@ -2,13 +2,8 @@ import { createContext, use } from 'react';
 import { type LayoutChangeEvent, Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
+import type { Option } from './options';
 import { Text } from './Text';
-
-export interface Option<T> {
-  value: T;
-  label: string;
-  detail?: string;
-}
 
 export const OptionChoice = createContext<{ chosen?: unknown; choose?(value: unknown): void }>({});
 

@@ -1,10 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { inOrderOf } from '@/core/listing/sorts';
 import type { Exercise } from '@/core/schemas/exercise';
 import { useAccount } from '@/hooks/account/AccountProvider';
 import { useLoad } from '@/hooks/useLoad';
-import { fetchAnyExercises } from '@/lib/firebase/editor/exercises';
+import { fetchExercisesById } from '@/lib/firebase/catalogue';
 
 import { editorQuery } from './editor-queries';
 
@@ -15,13 +16,13 @@ export function useHandoutExercises(ids: string[]) {
   const toRead = ids.filter((id) => !picked.some((each) => each.id === id)).sort();
   const load = useLoad<Exercise[], unknown[]>({
     ...editorQuery('chosen', toRead),
-    queryFn: () => fetchAnyExercises(server, toRead),
+    queryFn: () => fetchExercisesById(server, toRead),
     placeholderData: keepPreviousData,
   });
   const known = load.data && [...picked, ...load.data];
   return {
     ...load,
-    data: known && ids.flatMap((id) => known.find((each) => each.id === id) ?? []),
+    data: known && inOrderOf(ids, known),
     notePicked: (exercise: Exercise) => setPicked([exercise, ...picked]),
   };
 }

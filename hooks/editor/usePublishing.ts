@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 
-import { toggled } from '@/core/editor/handout-form';
+import { toggled } from '@/core/editor/id-lists';
 import { asFailure, type Failure } from '@/core/failure';
 import type { Exercise } from '@/core/schemas/exercise';
 import { useAccount } from '@/hooks/account/AccountProvider';

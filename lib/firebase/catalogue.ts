@@ -1,25 +1,17 @@
-import { where } from 'firebase/firestore/lite';
-import type { ZodType } from 'zod';
+import { type QueryConstraint, where } from 'firebase/firestore/lite';
 
 import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
-import { idSchema } from '@/core/schemas/fields';
 import { figureSchema } from '@/core/schemas/figure';
 import { lessonSchema, subjectSchema } from '@/core/schemas/lesson';
 import { resourceSchema } from '@/core/schemas/resource';
 import type { Grade } from '@/core/schemas/school';
 
-import { nullIfDenied, readInGroups, readMany, readOne } from './reads';
+import { nullIfDenied, readInGroups, readLinked, readMany } from './reads';
 import type { Server } from './server';
 
 const IDS_PER_QUERY = 30;
 
 export const onlyPublished = where('published', '==', true);
-
-/** The id comes from a link, so it can be anything. */
-export async function readLinked<T>(server: Server, schema: ZodType<T>, name: string, id: string) {
-  if (!idSchema.safeParse(id).success) return null;
-  return readOne(server, schema, name, id).catch(nullIfDenied);
-}
 
 export function fetchSubjects(server: Server) {
   return readMany(server, subjectSchema, 'subjects');
@@ -38,12 +30,16 @@ export function fetchLessonExercises(server: Server, lessonId: string) {
   return readMany(server, exerciseSchema, 'exercises', inLesson, onlyPublished);
 }
 
-/** Those of the ids that are published, in no set order. */
-export function fetchExercises(server: Server, ids: string[]) {
+/** In no set order. */
+export function fetchExercisesById(server: Server, ids: string[], ...filters: QueryConstraint[]) {
   // By the `id` field: with `documentId()`, one withdrawn exercise would deny the whole query.
-  return readInGroups(ids, IDS_PER_QUERY, (group) =>
-    readMany(server, exerciseSchema, 'exercises', where('id', 'in', group), onlyPublished),
+  return readInGroups([...new Set(ids)], IDS_PER_QUERY, (group) =>
+    readMany(server, exerciseSchema, 'exercises', where('id', 'in', group), ...filters),
   );
+}
+
+export function fetchPublishedExercises(server: Server, ids: string[]) {
+  return fetchExercisesById(server, ids, onlyPublished);
 }
 
 export async function fetchExercise(server: Server, id: string): Promise<Exercise | null> {

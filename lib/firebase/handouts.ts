@@ -3,8 +3,8 @@ import { limit, orderBy, where } from 'firebase/firestore/lite';
 import { type FilledHandout, handoutItemSchema, handoutSchema } from '@/core/schemas/handout';
 import type { Grade } from '@/core/schemas/school';
 
-import { onlyPublished, readLinked } from './catalogue';
-import { nullIfDenied, readInGroups, readMany } from './reads';
+import { onlyPublished } from './catalogue';
+import { nullIfDenied, readInGroups, readLinked, readMany } from './reads';
 import type { Server } from './server';
 
 /** The rules look up each item's handout, and may look up only ten documents a query. */

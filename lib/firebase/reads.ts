@@ -10,10 +10,11 @@ import {
 import type { ZodType } from 'zod';
 
 import { asFailure } from '@/core/failure';
+import { idSchema } from '@/core/schemas/fields';
 
 import type { Server } from './server';
 
-function parse<T>(schema: ZodType<T>, snapshot: DocumentSnapshot): T {
+export function parseDocument<T>(schema: ZodType<T>, snapshot: DocumentSnapshot): T {
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
 }
 
@@ -25,7 +26,7 @@ export function readOne<T>(
 ): Promise<T | null> {
   return server.firestore(async (db) => {
     const snapshot = await getDoc(doc(db, collectionName, id));
-    return snapshot.exists() ? parse(schema, snapshot) : null;
+    return snapshot.exists() ? parseDocument(schema, snapshot) : null;
   });
 }
 
@@ -37,7 +38,7 @@ export function readMany<T>(
 ): Promise<T[]> {
   return server.firestore(async (db) => {
     const { docs } = await getDocs(query(collection(db, collectionName), ...constraints));
-    return docs.map((snapshot) => parse(schema, snapshot));
+    return docs.map((snapshot) => parseDocument(schema, snapshot));
   });
 }
 
@@ -57,4 +58,10 @@ export async function readInGroups<T>(
 export function nullIfDenied(error: unknown): null {
   if (asFailure(error).kind === 'not-allowed') return null;
   throw error;
+}
+
+/** The id comes from a link, so it can be anything. */
+export async function readLinked<T>(server: Server, schema: ZodType<T>, name: string, id: string) {
+  if (!idSchema.safeParse(id).success) return null;
+  return readOne(server, schema, name, id).catch(nullIfDenied);
 }

@@ -1,5 +1,9 @@
 import type { Exercise } from '@/core/schemas/exercise';
-import { fetchExercise, fetchExercises, fetchLessonExercises } from '@/lib/firebase/catalogue';
+import {
+  fetchExercise,
+  fetchLessonExercises,
+  fetchPublishedExercises,
+} from '@/lib/firebase/catalogue';
 
 import {
   exerciseKeyOf,
@@ -44,14 +48,14 @@ export function lessonExercisesQuery(sources: Sources, lessonId: string) {
 /** The published ones, in no set order. */
 export function handoutExercisesQuery(sources: Sources, handoutId: string, ids: string[]) {
   const key = [LISTS, 'handout', handoutId];
-  const fetch = () => readList(sources, fetchExercises(sources.server, ids));
+  const fetch = () => readList(sources, fetchPublishedExercises(sources.server, ids));
   return queryWithCopy([...key, ...ids], fetch, wholeListCopy(sources, key));
 }
 
 /** Those of the ids that are published, in no set order. Offline, those that the phone has. */
 export function chosenExercisesQuery(sources: Sources, ids: string[]) {
   const key = [LISTS, 'chosen', ...[...ids].sort()];
-  return queryWithCopy(key, () => readList(sources, fetchExercises(sources.server, ids)), {
+  return queryWithCopy(key, () => readList(sources, fetchPublishedExercises(sources.server, ids)), {
     async restore() {
       const stored = (await restoreExercises(sources, ids)).filter((copy) => !!copy);
       return stored.length > 0 ? stored : undefined;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/domain/forms/FormText';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { optionsOf } from '@/components/ui/options';
 import { RadioList } from '@/components/ui/RadioList';
 import { Sheet } from '@/components/ui/Sheet';
 import { LIMITS } from '@/core/limits';
@@ -23,10 +24,7 @@ export function ReportSheet({ control, send, isOpen, close }: ReportForm) {
       <FieldFrame label={t('report.reasonLabel')} labelHidden error={error}>
         <RadioList
           label={t('report.reasonLabel')}
-          options={REPORT_REASONS.map((reason) => ({
-            value: reason,
-            label: t(`report.reason.${reason}`),
-          }))}
+          options={optionsOf(REPORT_REASONS, (reason) => t(`report.reason.${reason}`))}
           value={value}
           onChange={onChange}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MarkupView } from '@/components/domain/markup/MarkupView';
+import { placeName } from '@/components/domain/place-name';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { accents } from '@/constants/design';
@@ -44,11 +45,11 @@ function Intro({ source, onRendered }: { source: string } & Pick<Props, 'onRende
 
 export function HandoutCover({ handout, done, total, onRendered }: Props) {
   const { t } = useTranslation();
-  const { subjectId, grade, title, intro } = handout;
+  const { subjectId, title, intro } = handout;
   return (
     <View className="gap-2 rounded-sheet p-4" style={{ backgroundColor: accents[subjectId].tint }}>
       <Text size="caption" tone={subjectId}>
-        {`${t(`school.subject.${subjectId}`)} · ${t(`school.grade.${grade}`)}`}
+        {placeName(handout)}
       </Text>
       <Text level={2} size={title.length > LONG_TITLE ? 'title' : 'heading'}>
         {title}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { optionsOf } from '@/components/ui/options';
 import { Sheet } from '@/components/ui/Sheet';
 import { type Filters, NO_FILTERS } from '@/core/listing/filters';
 import { ANSWER_KEY_STATUSES, COMPLEXITIES } from '@/core/schemas/exercise';
@@ -38,7 +39,7 @@ export function FilterSheet({ open, filters, onChange, count, onApply, onClose }
     >
       <ChipGroup
         label={t('filters.complexity')}
-        options={COMPLEXITIES.map((value) => ({ value, label: t(`school.complexity.${value}`) }))}
+        options={optionsOf(COMPLEXITIES, (value) => t(`school.complexity.${value}`))}
         values={filters.complexities}
         onChange={(complexities) => onChange({ ...filters, complexities })}
       />
@@ -48,10 +49,7 @@ export function FilterSheet({ open, filters, onChange, count, onApply, onClose }
       />
       <ChipGroup
         label={t('filters.answerKey')}
-        options={ANSWER_KEY_STATUSES.map((value) => ({
-          value,
-          label: t(`school.answerKey.${value}`),
-        }))}
+        options={optionsOf(ANSWER_KEY_STATUSES, (value) => t(`school.answerKey.${value}`))}
         values={filters.answerKeyStatuses}
         onChange={(answerKeyStatuses) => onChange({ ...filters, answerKeyStatuses })}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { optionsOf } from '@/components/ui/options';
 import { RadioList } from '@/components/ui/RadioList';
 import { COLUMN } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
@@ -67,7 +68,7 @@ export function ListControls<Order extends Sort | 'match'>(props: Props<Order>) 
       <Sheet open={sheet === 'sort'} title={t('sorts.title')} onClose={close}>
         <RadioList
           label={t('sorts.title')}
-          options={sorts.map((value) => ({ value, label: nameOf(value) }))}
+          options={optionsOf(sorts, nameOf)}
           value={sort}
           onChange={(chosen) => {
             setSort(chosen);

@@ -4,8 +4,7 @@ import { Pressable, View } from 'react-native';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { LIMITS } from '@/core/limits';
-
-const LEVELS = Array.from({ length: LIMITS.relevance.max }, (_, index) => index + 1);
+import { RELEVANCES } from '@/core/schemas/exercise';
 
 export function RelevanceStars({
   minimum,
@@ -22,7 +21,7 @@ export function RelevanceStars({
   return (
     <FieldFrame label={label}>
       <View role="radiogroup" aria-label={label} className="-my-1.5 -ml-1 flex-row">
-        {LEVELS.map((value) => (
+        {RELEVANCES.map((value) => (
           <Pressable
             key={value}
             role="radio"

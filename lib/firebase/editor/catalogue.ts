@@ -4,7 +4,7 @@ import type { z, ZodType } from 'zod';
 import { type LESSON_FORM, type SUBJECT_FORM, versionOf } from '@/core/editor/catalogue-forms';
 import { refusal } from '@/core/failure';
 import { type Lesson, lessonSchema, type Subject, subjectSchema } from '@/core/schemas/lesson';
-import { readLinked } from '@/lib/firebase/catalogue';
+import { readLinked } from '@/lib/firebase/reads';
 import type { Server } from '@/lib/firebase/server';
 
 /** Writes the form's fields unless others were saved since it was read. Returns the new version. */

@@ -1,31 +1,23 @@
-import { FieldPath, orderBy, where } from 'firebase/firestore/lite';
+import { FieldPath, where } from 'firebase/firestore/lite';
 
 import {
   exerciseRequestOf,
   exerciseValuesOf,
   type WholeExercise,
 } from '@/core/editor/exercise-form';
-import { fixedFields, type Narrowing } from '@/core/editor/narrowing';
+import type { Narrowing } from '@/core/editor/narrowing';
 import { keysToSeek, titleMatches } from '@/core/editor/title-keys';
 import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
 import { idSchema } from '@/core/schemas/fields';
 import { solutionSchema } from '@/core/schemas/solution';
 import { fetchResources } from '@/lib/firebase/catalogue';
-import { readInGroups, readMany, readOne } from '@/lib/firebase/reads';
+import { readOne } from '@/lib/firebase/reads';
 import type { Server } from '@/lib/firebase/server';
 
-import { countAll, type Cursor, type Page, readPage } from './pages';
+import { countAll, type Cursor, filtersOf, newestFirst, type Page, readPage } from './pages';
 
 /** Keys that many titles share, and few of them match, cost at most this many pages a tap. */
 const PAGES_SIFTED = 4;
-const IDS_PER_QUERY = 30;
-
-export function filtersOf(narrowing: Narrowing) {
-  return fixedFields(narrowing).map(([field, value]) => where(field, '==', value));
-}
-
-/** Firestore merges one index for each filtered field, so any mix of them can be ordered so. */
-export const newestFirst = orderBy('createdAt', 'desc');
 
 /** Published or not. Newest first, except by title: no index could order every key. */
 export async function fetchExercisePage(server: Server, narrowing: Narrowing, after: Cursor) {
@@ -53,13 +45,6 @@ export async function fetchExercisePage(server: Server, narrowing: Narrowing, af
 
 export function countExercises(server: Server, narrowing: Omit<Narrowing, 'title'>) {
   return countAll(server, 'exercises', filtersOf(narrowing));
-}
-
-/** Published or not, in no set order. */
-export function fetchAnyExercises(server: Server, ids: string[]) {
-  return readInGroups([...new Set(ids)], IDS_PER_QUERY, (group) =>
-    readMany(server, exerciseSchema, 'exercises', where('id', 'in', group)),
-  );
 }
 
 export function fetchSolution(server: Server, exerciseId: string) {

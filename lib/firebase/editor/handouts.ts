@@ -8,8 +8,7 @@ import { handoutItemIdOf, handoutSchema } from '@/core/schemas/handout';
 import { fetchHandout } from '@/lib/firebase/handouts';
 import type { Server } from '@/lib/firebase/server';
 
-import { filtersOf, newestFirst } from './exercises';
-import { type Cursor, readPage } from './pages';
+import { type Cursor, filtersOf, newestFirst, readPage } from './pages';
 
 const itemOf = (db: Firestore, handoutId: string, exerciseId: string) =>
   doc(db, 'handoutItems', handoutItemIdOf(handoutId, exerciseId));

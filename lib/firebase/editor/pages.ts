@@ -3,13 +3,17 @@ import {
   getCount,
   getDocs,
   limit,
+  orderBy,
   query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
   startAfter,
+  where,
 } from 'firebase/firestore/lite';
 import type { ZodType } from 'zod';
 
+import { fixedFields, type Narrowing } from '@/core/editor/narrowing';
+import { parseDocument } from '@/lib/firebase/reads';
 import type { Server } from '@/lib/firebase/server';
 
 const PAGE_SIZE = 25;
@@ -21,6 +25,13 @@ export interface Page<T> {
   /** Where the next page starts. Null after the last. */
   next: Cursor;
 }
+
+export function filtersOf(narrowing: Narrowing) {
+  return fixedFields(narrowing).map(([field, value]) => where(field, '==', value));
+}
+
+/** Firestore merges one index for each filtered field, so any mix of them can be ordered so. */
+export const newestFirst = orderBy('createdAt', 'desc');
 
 export function readPage<T>(
   server: Server,
@@ -35,7 +46,7 @@ export function readPage<T>(
     const { docs } = await getDocs(query(collection(db, collectionName), ...constraints, ...range));
     const shown = docs.slice(0, PAGE_SIZE);
     return {
-      items: shown.map((each) => schema.parse({ ...each.data(), id: each.id })),
+      items: shown.map((each) => parseDocument(schema, each)),
       next: (docs.length > PAGE_SIZE && shown.at(-1)) || null,
     };
   });

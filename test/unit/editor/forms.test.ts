@@ -1,6 +1,6 @@
 import { LESSON_FORM, lessonValuesOf } from '@/core/editor/catalogue-forms';
 import { EXERCISE_FORM, newExerciseValues } from '@/core/editor/exercise-form';
-import { moved } from '@/core/editor/handout-form';
+import { moved } from '@/core/editor/id-lists';
 import { afterVoidedVerdict, solutionValuesOf } from '@/core/editor/solution-form';
 import { solutionSchema } from '@/core/schemas/solution';
 
@@ -27,6 +27,15 @@ test.each(['', '0', '61', '2,5', '1e1', '0x10', 'dix', '1 h', '1 min 30'])(
     ]);
   },
 );
+
+test.each([
+  ['Calculer $1 + 1$.\r\n**Corrigé**\r\nOn trouve 2.', ['holdsSolution']],
+  ['Calculer $1 + 1$.\nCorrection : on trouve 2.', ['holdsSolution']],
+  ['### Solution tampon\nCalculer son pH.', undefined],
+])('a statement pasted with its solution is refused: %j', (statement, messages) => {
+  const { error } = EXERCISE_FORM.rules.safeParse(newExerciseValues('e', { ...typed, statement }));
+  expect(error?.issues.map(({ message }) => message)).toEqual(messages);
+});
 
 test('an empty position is not taken for 0', () => {
   const values = lessonValuesOf(null, { title: 'Suites', order: '' });

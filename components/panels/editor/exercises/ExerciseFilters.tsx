@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { optionsOf } from '@/components/panels/editor/forms/options';
 import { FilterSelect } from '@/components/panels/editor/lists/FilterSelect';
 import { LessonFilter } from '@/components/panels/editor/lists/LessonFilter';
 import { type NarrowingProps, PlaceFilters } from '@/components/panels/editor/lists/PlaceFilters';
@@ -10,6 +9,7 @@ import { useLayout } from '@/components/panels/editor/shell/useLayout';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { optionsOf } from '@/components/ui/options';
 import { isNarrowed, SOLUTION_STATES } from '@/core/editor/narrowing';
 import { useAccount } from '@/hooks/account/AccountProvider';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FormPage } from '@/components/panels/editor/forms/FormPage';
 import { LockNotice } from '@/components/panels/editor/forms/LockNotice';
 import { Opening } from '@/components/panels/editor/forms/Opening';
-import { optionsOf } from '@/components/panels/editor/forms/options';
+import { optionsOf } from '@/components/ui/options';
 import { Segmented } from '@/components/ui/Segmented';
 import { Toggle } from '@/components/ui/Toggle';
 import type { WholeExercise } from '@/core/editor/exercise-form';

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { FormSelect } from '@/components/domain/forms/FormSelect';
 import { FormText } from '@/components/domain/forms/FormText';
-import { optionsOf } from '@/components/panels/editor/forms/options';
 import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/limits';
 import { RESOURCE_TYPES } from '@/core/schemas/resource';

@@ -1,6 +1,6 @@
 import { FormSelect } from '@/components/domain/forms/FormSelect';
 import { MarkupField } from '@/components/panels/editor/forms/MarkupField';
-import { optionsOf } from '@/components/panels/editor/forms/options';
+import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import type { MarkupReport } from '@/core/markup/protocol';
 import { SOLUTION_STATUSES } from '@/core/schemas/solution';

@@ -2,19 +2,15 @@ import { FormSelect } from '@/components/domain/forms/FormSelect';
 import { FormText } from '@/components/domain/forms/FormText';
 import { MarkupField } from '@/components/panels/editor/forms/MarkupField';
 import { MarkupFindings } from '@/components/panels/editor/forms/MarkupFindings';
-import { optionsOf } from '@/components/panels/editor/forms/options';
 import { TitleField } from '@/components/panels/editor/forms/TitleField';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
-import { LIMITS } from '@/core/limits';
-import { COMPLEXITIES } from '@/core/schemas/exercise';
+import { COMPLEXITIES, RELEVANCES } from '@/core/schemas/exercise';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 
 import type { ExerciseReports } from './ExercisePreview';
 import { type ExerciseFieldsProps, PlaceFields } from './PlaceFields';
-
-const { min, max } = LIMITS.relevance;
-const RELEVANCES = Array.from({ length: max - min + 1 }, (_, step) => min + step);
 
 export function StatementFields(props: ExerciseFieldsProps & { reports: ExerciseReports }) {
   const { form, reports, readOnly } = props;

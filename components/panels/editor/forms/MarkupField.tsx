@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { type FieldValues, useController, type UseFormGetValues } from 'react-hook-form';
+import type { FieldValues, UseFormGetValues } from 'react-hook-form';
 import { Platform, type TextInput } from 'react-native';
 
 import type { FormFieldProps } from '@/components/domain/forms/FormText';
@@ -14,7 +14,7 @@ import {
   type Snippet,
 } from '@/core/editor/snippets';
 import type { MarkupReport } from '@/core/markup/protocol';
-import { validationMessage } from '@/lib/i18n/messages';
+import { useField } from '@/hooks/useField';
 
 import { MarkupFindings } from './MarkupFindings';
 import { MarkupTools } from './MarkupTools';
@@ -51,10 +51,7 @@ export function MarkupField<Values extends FieldValues, Output>(
   props: Props & FormFieldProps<Values, Output> & { getValues: UseFormGetValues<Values> },
 ) {
   const { control, getValues, name, label, placeholder, report, readOnly } = props;
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, error } = useField({ control, name });
   const text = String(value);
   const box = useLayout().sideBar ? BOX.wide : BOX.phone;
 
@@ -101,7 +98,7 @@ export function MarkupField<Values extends FieldValues, Output>(
           caret.current = nativeEvent.selection;
           setImposed(undefined);
         }}
-        error={validationMessage(fieldState.error?.message)}
+        error={error}
         style={[SOURCE_TYPE, { height: heightFor(text, box) }]}
       />
       <MarkupFindings

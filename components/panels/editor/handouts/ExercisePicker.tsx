@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { placeName } from '@/components/panels/editor/forms/options';
+import { placeName } from '@/components/domain/place-name';
 import { LessonFilter } from '@/components/panels/editor/lists/LessonFilter';
 import { ListEnd } from '@/components/panels/editor/lists/PagedList';
 import { TitleFilter } from '@/components/panels/editor/lists/TitleFilter';
@@ -14,28 +14,7 @@ import type { Exercise } from '@/core/schemas/exercise';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 import { useExerciseList } from '@/hooks/editor/useExerciseList';
 
-/** An exercise's title, and what would keep a student from finding it in this handout. */
-export function ExerciseName({
-  exercise,
-  handout,
-}: {
-  exercise: Exercise;
-  handout: HandoutValues;
-}) {
-  const t = useEditorTexts();
-  const hasMoved = exercise.subjectId !== handout.subjectId || exercise.grade !== handout.grade;
-  const warning = hasMoved
-    ? t('editor:handout.movedTo', { place: placeName(exercise) })
-    : !exercise.published && t('editor:handout.hidden');
-  return (
-    <View className="flex-1">
-      <Text strong>{exercise.title}</Text>
-      <Text size="caption" tone={warning ? 'warning' : 'muted'}>
-        {warning || t(`school.complexity.${exercise.complexity}`)}
-      </Text>
-    </View>
-  );
-}
+import { ExerciseName } from './ExerciseName';
 
 interface Props {
   handout: HandoutValues;

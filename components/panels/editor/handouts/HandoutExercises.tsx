@@ -7,12 +7,14 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { type HandoutValues, moved, toggled } from '@/core/editor/handout-form';
+import type { HandoutValues } from '@/core/editor/handout-form';
+import { moved, toggled } from '@/core/editor/id-lists';
 import { LIMITS } from '@/core/limits';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
 import type { useHandoutExercises } from '@/hooks/editor/useHandoutExercises';
 
-import { ExerciseName, ExercisePicker } from './ExercisePicker';
+import { ExerciseName } from './ExerciseName';
+import { ExercisePicker } from './ExercisePicker';
 
 interface Props {
   handout: HandoutValues;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { placeName } from '@/components/panels/editor/forms/options';
+import { placeName } from '@/components/domain/place-name';
 import { ContentRow } from '@/components/panels/editor/lists/ContentRow';
 import { NewButton } from '@/components/panels/editor/lists/NewButton';
 import { PagedList } from '@/components/panels/editor/lists/PagedList';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
+import { placeName } from '@/components/domain/place-name';
 import { SUBJECT_ICONS } from '@/components/domain/subject-icons';
-import { placeName } from '@/components/panels/editor/forms/options';
 import { solutionStateOf } from '@/core/editor/narrowing';
 import type { Exercise } from '@/core/schemas/exercise';
 import { useLessons } from '@/hooks/catalogue/useLessons';

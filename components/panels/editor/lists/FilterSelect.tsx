@@ -1,5 +1,5 @@
+import type { Option } from '@/components/ui/options';
 import { Select } from '@/components/ui/Select';
-import type { Option } from '@/components/ui/SelectOption';
 
 interface Props<T> {
   label: string;

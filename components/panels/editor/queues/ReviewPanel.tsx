@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
+import { placeName } from '@/components/domain/place-name';
 import { ConsolePage } from '@/components/panels/editor/shell/ConsolePage';
 import { MissingPage } from '@/components/panels/editor/shell/MissingPage';
-import { placeName } from '@/components/panels/editor/forms/options';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
