@@ -1,5 +1,11 @@
-import { type QueryKey, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import {
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { asFailure, type Failure } from '@/core/failure';
 
@@ -16,7 +22,14 @@ export function useLoad<T, Key extends QueryKey>(
   options: UseQueryOptions<T, Error, T, Key>,
   wanted = true,
 ): Load<T> {
-  const { data, error, refetch } = useQuery({ ...options, enabled: useIsFocused() && wanted });
+  const queries = useQueryClient();
+  // Not `useIsFocused`, which would draw the whole screen again each time that it is covered.
+  const navigation = useNavigation();
+  const enabled = () => wanted && navigation.isFocused();
+  const { data, error, refetch } = useQuery({ ...options, enabled });
+  const readIfStale = useEffectEvent(() => wanted && queries.prefetchQuery(options));
+  useEffect(() => navigation.addListener('focus', () => readIfStale()), [navigation]);
+
   return {
     data,
     failure: error ? asFailure(error) : undefined,

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { asFailure, type Failure } from '@/core/failure';
@@ -90,7 +91,8 @@ export function createSession(firebase: Firebase, disk: BudgetedDisk, notices: N
       store.setState({ ...owner, status: 'reading-profile' }, true);
     }
     try {
-      const profile = await fetchProfile(owner.account.server);
+      // An unchanged profile stays the same object, or every open screen would be drawn again.
+      const profile = replaceEqualDeep(known, await fetchProfile(owner.account.server));
       // A save or a sign-out that came meanwhile is newer than this answer.
       if (owner !== current || known !== knownProfile()) return;
       if (profile && !profile.deletionRequestedAt) showProfile(owner, profile);

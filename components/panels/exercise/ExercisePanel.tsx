@@ -34,15 +34,22 @@ export function ExercisePanel({ id, handoutId }: { id: string; handoutId?: strin
   const done = useWork((work) => isDone(work, id));
   const [drawnKeys, setDrawnKeys] = useState<string[]>([]);
   const drawn = drawnKeys.includes(id);
+  // A warm page draws within a few frames, and sooner still if the bar comes after it.
+  const [wasWarm] = useState(warmingUp);
+  const barWaits = wasWarm && drawnKeys.length === 0;
+  const replacesAnother = drawnKeys.length > 0 && !drawn;
 
   const body = useRef<ScrollView>(null);
-  useEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [id]);
+  useEffect(() => {
+    if (replacesAnother) body.current?.scrollTo({ y: 0, animated: false });
+  }, [replacesAnother]);
 
   return (
     <Screen
       title={exercise?.title ?? t('exercise.title')}
       footer={
-        exercise && (
+        exercise &&
+        !barWaits && (
           <WorkBar
             key={id}
             exercise={exercise}
