@@ -5,7 +5,6 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useCleanAddress } from '@/hooks/useCleanAddress';
 import { describePage } from '@/lib/device/page';
 
 import { ConnectionStrip } from './ConnectionStrip';
@@ -27,7 +26,6 @@ export function Screen({ title, children, footer, inTabs, needsNetwork }: Props)
   const { i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  useCleanAddress();
 
   useEffect(() => {
     if (focused) describePage(title, i18n.language);

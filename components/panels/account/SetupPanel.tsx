@@ -21,8 +21,7 @@ export function SetupPanel() {
   const { control, save } = useProfileForm();
 
   if (session.status === 'signed-out') return <Redirect href={{ pathname: '/sign-in', params }} />;
-  if (session.status !== 'needs-profile')
-    return <Redirect href={routeWithinApp(params.next)} withAnchor />;
+  if (session.status !== 'needs-profile') return <Redirect href={routeWithinApp(params.next)} />;
   return (
     <Screen
       title={t('setup.title')}

@@ -47,7 +47,7 @@ export function SignInPanel() {
   const phoneStep = phone.sentTo ? phone.verify : phone.sendCode;
   const step = method === 'email' ? email.submit : phoneStep;
 
-  if (status !== 'signed-out') return <Redirect href={routeWithinApp(next)} withAnchor />;
+  if (status !== 'signed-out') return <Redirect href={routeWithinApp(next)} />;
   return (
     <Screen
       title={t('signIn.title')}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AccountProvider } from '@/hooks/account/AccountProvider';
 import { useSession } from '@/hooks/account/useSession';
 
+import { BackLeadsHome } from './BackLeadsHome';
 import { ProfilePending } from './ProfilePending';
 import { STACK_OPTIONS } from './stack-options';
 
@@ -38,6 +39,7 @@ export function SignedInShell() {
           profile={session.profile}
         >
           <Stack screenOptions={STACK_OPTIONS} />
+          <BackLeadsHome />
         </AccountProvider>
       );
   }
