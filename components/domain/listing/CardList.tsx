@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import {
   type CellRendererProps,
   FlatList,
@@ -45,15 +44,11 @@ const renderWebScroll = ({ onScroll, ...props }: ScrollViewProps) => (
 
 /** A list that draws only the cards near the screen, however many there are. */
 export function CardList<T>({ request, ...props }: Props<T>) {
-  const list = useRef<FlatList<T>>(null);
-  const requestKey = JSON.stringify(request);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [requestKey]);
-
   return (
     <FlatList
       // Only a new list draws its first cards at once; one that was empty waits for a timer.
-      key={props.data?.length ? 'cards' : 'empty'}
-      ref={list}
+      // One that was scrolled would draw all the cards around its old place before going back up.
+      key={props.data?.length ? JSON.stringify(request) : 'empty'}
       CellRendererComponent={Cell}
       renderScrollComponent={Platform.select({ web: renderWebScroll })}
       initialNumToRender={7}
