@@ -71,6 +71,25 @@ test('the content, the counts, the reports and a classmate’s data stay', async
   expect(await readCollection('reports')).toHaveLength(2);
 });
 
+test('a comment goes if it gives the name, a number or an address, and stays otherwise', async () => {
+  const unsigned = 'Au 2), je trouve 1 250 000 J et non 6,02 × 10^23.';
+  const signed = [
+    'Il manque un signe. AISSATOU',
+    'De la part d’Aïssatou, 1re S2',
+    'Appelez-moi au 77 000 00 01',
+    'WhatsApp : +228.90.00.00.01',
+    'Répondez à eleve@example.com',
+  ];
+  await db.recursiveDelete(db.collection('reports'));
+  for (const comment of [unsigned, ...signed]) {
+    await db.collection('reports').add({ ...onIt, userId: leaver.uid, comment });
+  }
+
+  await call(leaver, 'deleteAccount');
+  const comments = (await readCollection('reports')).map(({ comment }) => comment);
+  expect(comments.sort()).toEqual([unsigned, ...signed.map(() => null)]);
+});
+
 /** Lets this many writes through, to Firestore or to Auth, and fails all that follow. */
 function cutPowerAfter(writes: number) {
   for (const [target, method] of [
