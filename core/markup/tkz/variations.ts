@@ -11,7 +11,7 @@ type Stop = { left: Side; right: Side; split: boolean; barred: boolean; excludes
 const CODE = /^([+-][CD]?H?|D[+-]|[+-](D|CD|DC|V)[+-])$/;
 
 /** `R` gives no stop: the arrow runs on. */
-function readStop(entry: string): Stop | undefined {
+function readStop(entry: string, index: number, entries: string[]): Stop | undefined {
   const [typed = '', ...rest] = splitList(entry, '/');
   const code = typed.replace(/[\s{}]/g, '').replace(/[–−]/g, '-');
   if (code !== 'R' && !CODE.test(code)) {
@@ -28,7 +28,10 @@ function readStop(entry: string): Stop | undefined {
   }
   if (code === 'R') return undefined;
 
-  const [first = '', second = ''] = code.startsWith('D') ? ['', ...values] : values;
+  // At either end of the table a lone limit can only stand inside, whichever side was typed.
+  const isLoneLimit = /^([+-]D|D[+-])$/.test(code);
+  const isOnRight = index === 0 || (code.startsWith('D') && index < entries.length - 1);
+  const [first = '', second = ''] = isLoneLimit && isOnRight ? ['', ...values] : values;
   return {
     left: { high: heights[0] === '+', value: first },
     right: { high: heights[heights.length - 1] === '+', value: second },

@@ -84,3 +84,9 @@ test.each([
   expect(problems).toEqual([{ line, message: expect.stringMatching(message) }]);
   expect(visibleText(html)).toBe(source.replace(/\s+/g, ' ').trim());
 });
+
+test('a limit at either end stands inside its double bar, whichever side was typed', () => {
+  const drawn = (list: string) =>
+    clean(tex`\tkzTabInit{$x$/1, $f$/2}{$0$, $1$}\tkzTabVar{${list}}`);
+  expect(drawn('+D/5, D-/2')).toBe(drawn('D+/5, -D/2'));
+});
