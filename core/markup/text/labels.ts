@@ -1,13 +1,19 @@
 import type { MarkdownIt, StateBlock, StateCore } from 'markdown-it';
 import { escapeHtml } from '@/core/markup/escape-html';
 import { slotFor } from '@/core/markup/scan/slots';
-import { isPartTitle, readLabel } from './label-forms';
+import { isPartTitle, mayBeTitle, readLabel } from './label-forms';
+import { confirmLabels } from './label-sequence';
 import { INTERRUPTS, lineAt, proseEnv } from './plugin';
 
 /** Only ends the paragraph above: the labelled line is then a paragraph like any other. */
 function startsParagraph(state: StateBlock, line: number, _end: number, silent: boolean): boolean {
   const text = lineAt(state, line);
-  return silent && (readLabel(text) !== undefined || isPartTitle(text));
+  return silent && (readLabel(text) !== undefined || isPartTitle(text) || mayBeTitle(text));
+}
+
+function confirm(state: StateCore): void {
+  const mark = slotFor(proseEnv(state.env).scan.pieces.push({ html: '' }) - 1);
+  state.src = confirmLabels(state.src, mark);
 }
 
 function embolden({ tokens, env }: StateCore): void {
@@ -29,6 +35,7 @@ function embolden({ tokens, env }: StateCore): void {
 
 /** Gives each question a line of its own, with the label that was typed. */
 export function labels(markdown: MarkdownIt): void {
+  markdown.core.ruler.before('block', 'confirm_labels', confirm);
   markdown.block.ruler.before('paragraph', 'label', startsParagraph, INTERRUPTS);
   markdown.core.ruler.before('inline', 'embolden', embolden);
 }

@@ -1,8 +1,8 @@
 import type { MarkdownIt, StateCore } from 'markdown-it';
-import { isPartTitle, readLabel } from './label-forms';
+import { isPartTitle, mayBeTitle, readLabel } from './label-forms';
 import { proseEnv } from './plugin';
 
-type Numbered = { number: number; style: string; indent: number };
+type Numbered = { number: number; style: string; indent: number; prefix?: string };
 
 /** A title since the last label. `at` is its first token. */
 type Title = { at: number; isPart: boolean };
@@ -30,14 +30,19 @@ function findQuestions({ tokens, src }: StateCore): Map<number, number> {
     const label = readLabel(text);
     if (label?.number === undefined) {
       const isPart = isPartTitle(text);
-      const isTitle = isPart || type === 'heading_open' || /^\*\*[^*\n]+\*\*(\n|$)/.test(text);
+      const isTitle =
+        isPart ||
+        type === 'heading_open' ||
+        mayBeTitle(text) ||
+        /^\*\*[^*\n]+\*\*(\n|$)/.test(text);
       if (isTitle && !label && !title?.isPart) title = { at, isPart };
       return;
     }
 
     const indent = (lines[map[0]] ?? '').replace(/\t/g, '    ').search(/\S/);
-    const line = { number: label.number, style: label.style, indent };
-    if (question && !title?.isPart) {
+    const prefix = label.prefix ?? question?.prefix;
+    const line = { number: label.number, style: label.style, indent, prefix };
+    if (question && !title?.isPart && prefix === question.prefix) {
       if (label.hasPart && line.number === question.number) return;
       if (isInnerStep(line, question, lastStep)) {
         lastStep = line.number;

@@ -26,6 +26,13 @@ test.each([
   ['1) Étapes :\n1. peser\n2. verser\n2) Conclure', '1 2'],
   ['1. Étapes :\n   1. peser\n   2. verser\n2. Conclure', '1 2'],
   ['Partie A\n1) a\n2) b\nPartie B\n1) c', '1 2 1'],
+  ['1- a- Un\nb- Deux\n2/ a/ Trois', '1 2'],
+  ['1-Calculer u\n2- x = 3\n3- V = 2 L\n1- x = 0\n2-Méthylbutane et eau', '1 2 3'],
+  ['A.1. Un\nA.2.1. Deux\nA.2.2. Trois\nB.2.1. Quatre', '1 2 2'],
+  ['I- 1) Un\n2) Deux\nII- 1) Trois', '1 2 1'],
+  ['Q1 Calculer\nQ2 : Déduire\nQ3 : 15', '1 2'],
+  ['1a. Calculer\n1.b Déduire\n2a. Tracer', '1 2'],
+  ['1) Choisir\nA. 2.5 Hz\nB) 3.5 Hz\n2) Conclure', '1 2'],
   ['1.5 kg de riz\n2 - x = 3\n3/4 du total\n2024. Une année', ''],
   ['```\n1) a\n```\n\n> 2) b', ''],
   ['a) x\nb) y', ''],
@@ -38,6 +45,18 @@ test.each(['### Partie B', '**Partie B**', 'Partie B'])('%s opens with its quest
     'Intro',
     '1) Un Suite',
     'Partie B Soit g. 2) Deux',
+  ]);
+});
+
+test.each(['B/', 'B) Étude de g', 'Exercice 2'])('%s opens when the numbers restart', (title) => {
+  expect(sectionsOf(`1) Un\n${title}\n1) Deux`)).toEqual(['', '1) Un', `${title} 1) Deux`]);
+});
+
+test('a number alone on its line opens with its sub-questions', () => {
+  expect(sectionsOf('1.1 On trouve\n2.5\n2.1\n2.1.1 On pèse')).toEqual([
+    '',
+    '1.1 On trouve 2.5',
+    '2.1 2.1.1 On pèse',
   ]);
 });
 
