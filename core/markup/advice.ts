@@ -2,6 +2,9 @@ const DRAWING =
   'Les dessins TikZ, PSTricks et chemfig ne sont pas pris en charge : exporte le dessin en SVG ou en PNG et ajoute-le comme figure.';
 const VARIATIONS = 'écris le tableau avec \\tkzTabInit, puis \\tkzTabLine et \\tkzTabVar.';
 
+export const COMMENT_ADVICE =
+  'Un commentaire LaTeX serait montré aux élèves : supprime-le, ou écris \\% pour le signe %.';
+
 /** What to write instead of the LaTeX that lays out a document, by command or environment name. */
 const INSTEAD: [names: RegExp, advice: string][] = [
   [/^(item|enumerate|itemize|description|list)$/, 'commence chaque ligne par 1), a) ou un tiret.'],

@@ -6,8 +6,8 @@ const LITERALS: [typed: RegExp, draw: (typed: string) => Piece][] = [
   [/\\[$%*_#&|`.>+-]/y, (typed) => ({ html: escapeHtml(typed.slice(1)) })],
   [/\\[,;:]/y, () => ({ html: '\u202F' })],
   [/\\\\(\[[\d.,]+[a-z]{2}\])?/y, () => ({ html: '<br>', flow: 'line' })],
-  // Only "> " before words starts a quotation: in "> 0" the sign must stay.
-  [/>(?! +[\p{L}*_«$]|\n)/uy, () => ({ html: '&gt;' })],
+  // Only "> " before words starts a quotation: in "> 0" and "> x + 1" the sign must stay.
+  [/>((?! +[\p{L}*_«$]|\n)|(?= +[a-z] ?([-+–−×/^²(\n]|$)))/uy, () => ({ html: '&gt;' })],
 ];
 
 /** Control codes, and the private signs that a word processor's Symbol font leaves behind. */

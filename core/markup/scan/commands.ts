@@ -12,8 +12,9 @@ const SIGNS = { ...TEXT_SIGNS, ...named('ldots dots', '…'), ...named('degres d
 /** Commands that LaTeX users write with no dollars around them, and their number of arguments. */
 const SELF_STANDING = {
   ...named('Oij Oijk Ouv OIJ ieme eme ier iere textcelsius', 0),
-  ...named('np numprint nombre num unit si ang ce ch pu up textsuperscript ensuremath', 1),
-  ...named('qty SI numrange', 2),
+  ...named('np numprint nombre num numlist unit si ang up textsuperscript textsubscript', 1),
+  ...named('ce ch pu chemfig isotope ensuremath', 1),
+  ...named('qty SI numrange qtylist SIlist', 2),
   ...named('qtyrange SIrange', 3),
 };
 
@@ -29,7 +30,7 @@ export const readCommand: Reader = (source, at, tools) => {
   if (DEFINING_COMMAND.test(command)) {
     const end = readGroup(source, start, DEFINITION_HEAD)?.end ?? skipArguments(source, start, 2);
     return {
-      end,
+      end: end + (matchAt(/[ \t]*%.*/y, source, end)?.[0].length ?? 0),
       draw: () => {
         tools.typesetter.define(source.slice(at, end));
         return { html: '', flow: 'line' };
@@ -39,7 +40,8 @@ export const readCommand: Reader = (source, at, tools) => {
 
   const arity = tools.typesetter.macros.own.get(command)?.arity ?? SELF_STANDING[command];
   if (arity !== undefined) {
-    const end = skipArguments(source, start, arity);
+    const startsWithNumber = matchAt(/\\unit\{[-+]?\d/y, source, at);
+    const end = skipArguments(source, start, startsWithNumber ? 2 : arity);
     return foundFormula(
       source,
       { tex: `\\text{${source.slice(at, end)}}`, display: false, end },

@@ -36,7 +36,7 @@ const READERS = [
 ];
 
 /** A line end, or a character that a piece may start with. */
-const LANDMARK = /\((?=\$)|[\\$`![>~\p{Cc}\p{Co}\uFDD0\uFDD1\uFFFD]/gu;
+const LANDMARK = /\((?=\$)|[\\$`![>~%\p{Cc}\p{Co}\uFDD0\uFDD1\uFFFD]/gu;
 
 export const sourceInPlace = (source: string) =>
   `<code class="problem">${escapeHtml(source)}</code>`;

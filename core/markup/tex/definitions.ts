@@ -9,7 +9,8 @@ export type Macro = {
   fallback?: TexNode[];
 };
 
-export const DEFINING_COMMAND = /^\\((new|renew|provide)command|g?def|DeclareMathOperator)$/;
+export const DEFINING_COMMAND =
+  /^\\((new|renew|provide)command|g?def|Declare(MathOperator|SIUnit))$/;
 
 /** Reads what follows `\newcommand`, `\def` or one of their kin. */
 export function readDefinition(command: string, cursor: TexCursor): [name: string, macro: Macro] {

@@ -3,6 +3,8 @@ import { TexCursor } from './cursor';
 import { DEFINING_COMMAND, readDefinition, type Macro } from './definitions';
 import { FRENCH_MACROS } from './macro-table';
 import { named } from './notation';
+import { readAsQuantity } from './quantity-forms';
+import { TAKES_TWO } from './scripts';
 import { checkDepth } from './size-limits';
 import { parseTex, type TexNode } from './tree';
 import { UNITS } from './unit-names';
@@ -13,7 +15,7 @@ const GROWTH = { perFormula: 4_000, perText: 60_000 };
 /** Which argument of a command is a unit, where `\N` is the newton and no longer a set. */
 const UNIT_ARGUMENT = {
   ...named('unit si', 1),
-  ...named('qty SI', 2),
+  ...named('qty SI qtylist SIlist', 2),
   ...named('qtyrange SIrange', 3),
 };
 
@@ -47,12 +49,20 @@ export class Macros {
       if (node === '\\right' || node === '\\end') depth = Math.max(outerDepth, depth - 1);
       checkDepth(depth);
 
-      if (typeof node !== 'string') {
+      const quantity =
+        typeof node === 'string' && !this.own.has(node) && readAsQuantity(node, cursor);
+      if (quantity) {
+        cursor.putBack(quantity);
+      } else if (typeof node !== 'string') {
         argumentsToUnit -= 1;
         expanded.push(this.expandGroup(node, depth + 1, argumentsToUnit === 0));
       } else if (DEFINING_COMMAND.test(node)) {
         this.own.set(...readDefinition(node, cursor));
         this.generation += 1;
+      } else if (TAKES_TWO.test(node) && !this.own.has(node)) {
+        // In \frac1\ii the whole macro is the argument, not the first sign that it yields.
+        cursor.putBack([cursor.argument(node), cursor.argument(node)]);
+        expanded.push(node);
       } else if (inUnit && UNITS.has(node) && !this.own.has(node)) {
         expanded.push(node);
       } else {

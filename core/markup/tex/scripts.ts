@@ -6,8 +6,8 @@ import type { TexNode } from './tree';
 export const DEGREE = '{}^{\\circ}';
 
 const TAKES_ONE =
-  /^\\(text[a-z]{0,2}|math[a-z]+|mbox|ensuremath|operatorname|boldsymbol|(over|under)(line|rightarrow)|(wide)?(hat|tilde)|bar|vec|d?dot|sqrt|ce|np|num)$/;
-const TAKES_TWO = /^\\[dt]?(frac|binom)$/;
+  /^\\(text[a-z]{0,2}|math[a-z]+|mbox|ensuremath|operatorname|boldsymbol|(over|under)(line|rightarrow)|(wide)?(hat|tilde)|bar|vec|d?dot|sqrt|c[eh]|chemfig|np|num)$/;
+export const TAKES_TWO = /^\\[dt]?(frac|binom)$/;
 
 /** LaTeX lifts one digit only: that is meant in `\int_0^12x`, and not in `10^23`. */
 function refuseMoreDigits(sign: string, first: string, rest: string): void {
@@ -26,7 +26,7 @@ const script: Notation = ({ command, cursor, math }) => {
   const nodes: TexNode[] = [...cursor.argument(command)];
   if (typeof head === 'string') {
     if (/^\d$/.test(head)) refuseMoreDigits(command, head, cursor.takeWhile(/^\d$/).join(''));
-    if (head === '-') nodes.push(...cursor.takeWhile(/^\d$/));
+    if (head === '-' || head === '+') nodes.push(...cursor.takeWhile(/^\d$/));
     if (head === '(') {
       nodes.push(...cursor.until('(', ')'), ')');
       checkDepth(nodes.filter((node) => node === '(').length);

@@ -2,7 +2,9 @@ import type { TexNode } from './tree';
 
 const TAKES_SET = /^(\\(in|notin|cup|cap|subset|(small)?setminus|backslash)|[∈∉∪∩⊂∖])$/;
 const NUMBER_SET = /^\{(\\mathbb\{[A-Z]\}|[NZQRC])\}$|^[ℕℤℚℝℂ]$/;
-const NUMBER = /^-?(\d+(,\d+)?|\\[dt]?frac\{\}\{\}|\\sqrt\{\})$/;
+/** A number, a constant or a pair. */
+const ELEMENT =
+  /^-?(\d+(,\d+)?|\\[dt]?frac\{\}\{\}|\\(sqrt|ln) ?(\{\}|\d+|\(\d+\))|e(\^(\d|\{\}))?|\([^()]*;[^()]*\))$/;
 const HAS_OWN_BRACKETS = /[[\]]|\\([{}]|left|begin|color|[a-z]*brac[ek])/;
 
 /**
@@ -17,5 +19,5 @@ export function isSet(nodes: TexNode[], before: string[], next: TexNode | undefi
   const outline = nodes.map((node) => (typeof node === 'string' ? node : '{}')).join('');
   if (HAS_OWN_BRACKETS.test(outline)) return false;
   const isList = /[;,]/.test(outline.replace(/\([^()]*\)|\d+,\d+/g, ''));
-  return isList || ((wantsSet || left === 'S') && NUMBER.test(outline.trim()));
+  return isList || ((wantsSet || left === 'S') && ELEMENT.test(outline.trim()));
 }

@@ -1,6 +1,7 @@
 import { CHEMISTRY } from './chemistry';
 import { TexCursor } from './cursor';
 import { readNumber } from './decimals';
+import { DERIVATIVES } from './derivatives';
 import { ENVIRONMENTS } from './environments';
 import { faceBrackets } from './intervals';
 import { LAYOUT } from './layout';
@@ -18,6 +19,7 @@ import { LETTER, MATH_SIGN, readLetters, readLinkWord, WORDS } from './words';
 /** These yield mathematics, also when they are met among words. */
 const MATH_NOTATIONS: Notations = {
   ...CHEMISTRY,
+  ...DERIVATIVES,
   ...ENVIRONMENTS,
   ...PASTED_ROOT,
   ...QUANTITIES,

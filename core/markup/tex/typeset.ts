@@ -4,12 +4,16 @@ import { explainFailure, unknownCommand } from './explain';
 import { Macros } from './macros';
 import { plainForms } from './pasted';
 import { SIZE_LIMITS } from './size-limits';
+import { checkFormula } from './slips';
 import { translateTex } from './translate';
-import { parseTex } from './tree';
+import { parseTex, type TexNode } from './tree';
 
 /** KaTeX commands that link, load, log, or define macros out of reach of our own limits. */
 const REFUSED =
   /\\(href|url|includegraphics|html[A-Z][a-z]+|[gex]?def|(future)?let|(new|renew|provide)command|expandafter|(err)?message|show)(?![a-zA-Z])/;
+
+/** A definition's lines often end with %, which keeps the line break from being a space. */
+const EMPTY_COMMENT = /([^\\\d]|#\d)% *\n/g;
 
 const DISPLAY_ONLY = /\\tag\b|\\begin\{(align|alignat|gather|equation|CD)\*?\}/;
 
@@ -27,7 +31,7 @@ export class Typesetter {
 
   /** Takes in a `\newcommand`. Throws a NotationError. */
   define(tex: string): void {
-    this.macros.expand(parseTex(plainForms(tex)));
+    this.read(tex.replace(EMPTY_COMMENT, '$1\n'));
   }
 
   /** Returns a formula's HTML. Throws a NotationError. */
@@ -44,8 +48,14 @@ export class Typesetter {
     return html;
   }
 
+  private read(typed: string): TexNode[] {
+    const tex = plainForms(typed);
+    checkFormula(tex);
+    return this.macros.expand(parseTex(tex));
+  }
+
   private draw(typed: string, display: boolean): string {
-    const tex = translateTex(this.macros.expand(parseTex(plainForms(typed))));
+    const tex = translateTex(this.read(typed));
     const refused = REFUSED.exec(tex)?.[0];
     if (refused) throw unknownCommand(refused);
     this.texLength += tex.length;

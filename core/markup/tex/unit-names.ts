@@ -27,5 +27,5 @@ export const UNITS = table(`
   nmol umol mmol mol kmol uL mL cL dL L hL ul ml l hl
   pA nA uA mA A kA uV mV V kV mohm ohm kohm Mohm pF nF uF mF F uH mH H nC uC mC C mS S uT mT T
   mHz Hz kHz MHz GHz THz mN N kN MN Pa hPa kPa MPa GPa bar atm mmHg K dB Bq rad
-  uJ mJ J kJ MJ meV eV keV MeV GeV TeV Wh kWh uW mW W kW MW GW
+  uJ mJ J kJ MJ cal kcal meV eV keV MeV GeV TeV Wh kWh uW mW W kW MW GW
 `);

@@ -1,23 +1,33 @@
 import { NotationError } from '@/core/markup/notation-error';
 import { TexCursor } from './cursor';
 import type { Translate } from './notation';
-import { parseTex, type TexNode } from './tree';
+import { parseTex, writeTex, type TexNode } from './tree';
 import { PREFIXES, UNITS } from './unit-names';
 
 type Factor = { symbol: TexNode[]; power: string; inverse: boolean };
 
 const POWER_BEFORE: Record<string, string> = { '\\square': '2', '\\cubic': '3' };
 const POWER_AFTER: Record<string, string> = { '\\squared': '2', '\\cubed': '3' };
-const PRODUCT = /^([.~]|\\cdot|\\,)$/;
+const PRODUCT = /^([.~]|\\cdot|\\,|\\usk)$/;
+
+/** `^\circ C` and `\degree\celsius` are one symbol, neither a power nor a product. */
+const joinDegrees = (nodes: TexNode[]) =>
+  parseTex(
+    writeTex(nodes)
+      .replace(/(\{\})?\^(\{\\circ\}|\\circ\b)|\\degree\b/g, '°')
+      .replace(/° ?(\\celsius|\\?C)\b/g, '°C'),
+  );
 
 const blank = (): Factor => ({ symbol: [], power: '', inverse: false });
 
 /** Writes `\mole\per\litre` and `mol.L^{-1}` alike, upright: mol·L⁻¹. */
 export function writeUnit(nodes: TexNode[], math: Translate): string {
-  const factors = readFactors(new TexCursor(nodes), math).map(({ symbol, power, inverse }) => {
-    const exponent = inverse ? `-${power || '1'}`.replace('--', '') : power;
-    return math(symbol) + (exponent && `^{${exponent}}`);
-  });
+  const factors = readFactors(new TexCursor(joinDegrees(nodes)), math).map(
+    ({ symbol, power, inverse }) => {
+      const exponent = inverse ? `-${power || '1'}`.replace('--', '') : power;
+      return math(symbol) + (exponent && `^{${exponent}}`);
+    },
+  );
   const product = factors
     .join('{\\cdot}')
     .replace(/\{\\cdot\}(?=[/)])/g, '')
@@ -49,7 +59,7 @@ function readFactors(cursor: TexCursor, math: Translate): Factor[] {
     } else if (name === '\\raiseto' || POWER_BEFORE[name]) {
       close();
       factor.power = POWER_BEFORE[name] ?? power(name);
-    } else if (name === '\\per') {
+    } else if (name === '\\per' || name === '\\reciprocal') {
       close();
       factor.inverse = true;
     } else if (PRODUCT.test(name)) {

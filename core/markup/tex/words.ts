@@ -3,11 +3,17 @@ import { named, type Notation, type Notations } from './notation';
 
 export const LETTER = /^[a-zA-ZÀ-ÖØ-öø-ÿŒœ]$/;
 const LINK_WORD = /^(ou|et|si|donc|avec|pour|alors|soit|car|où)$/;
+/** LaTeX would run « nombre de cas » together. */
+const TWO_WORDS = /(\p{L}\p{Ll}|à) (\p{Ll}{2}|à)/u;
 
 /** Reads the letters that start with `first`. With an accent they are a word, not a product. */
 export function readLetters(first: string, cursor: TexCursor): string {
   const letters = first + cursor.takeWhile(LETTER).join('');
-  return /^[a-zA-Z]+$/.test(letters) ? letters : `{\\text{${letters}}}`;
+  const word = /^[a-zA-Z]+$/.test(letters) ? letters : `{\\text{${letters}}}`;
+  const following = [...cursor.takeWhile(/^ $/), ...cursor.takeWhile(LETTER)];
+  cursor.putBack(following);
+  const next = following.join('');
+  return TWO_WORDS.test(letters + next) && !LINK_WORD.test(next.trim()) ? `${word}\\ ` : word;
 }
 
 /** Reads the word after a space in `x = 2 ou x = 3`, which LaTeX would draw as 2oux. */

@@ -3,16 +3,19 @@ import { matchAt } from '@/core/markup/scan/piece';
 
 const ENDS_FACTOR = /[\p{L}\p{N})\]%!\uFDD1]/u;
 const STARTS_FACTOR = /[-−]?[\p{L}\p{N}([√\uFDD0]/uy;
+const STAR_AS_SIGN = /[-(+₊−]\*+[),.;:]/y;
 
-/** Keeps the stars of 2*3*4 and the blanks written ____, which Markdown would eat. */
+/** Keeps the marks of 2*3*4, (*), ℝ+*, [A]_{0} and ____, which Markdown would eat. */
 function literalMarks(state: StateInline, silent: boolean): boolean {
   const { src, pos } = state;
-  const run = matchAt(/\*+|_{2,}/y, src, pos)?.[0];
+  const run = matchAt(/\*+|_{2,}|_(?=\{)/y, src, pos)?.[0];
   if (!run) return false;
   const isProduct =
     ENDS_FACTOR.test(src[pos - 1] ?? '') && matchAt(STARTS_FACTOR, src, pos + run.length);
-  const closesBold = run === '**' && state.delimiters[state.delimiters.length - 1]?.open;
-  if (run.startsWith('*') && (!isProduct || closesBold)) return false;
+  const isOpen = state.delimiters[state.delimiters.length - 1]?.open;
+  const isSign = !isOpen && pos > 0 && matchAt(STAR_AS_SIGN, src, pos - 1);
+  const closesBold = run === '**' && isOpen;
+  if (run.startsWith('*') && (!(isProduct || isSign) || closesBold)) return false;
   if (!silent) state.pending += run;
   state.pos += run.length;
   return true;

@@ -40,6 +40,7 @@ drawn('a script needs no braces', [
   [tex`P_\overline{A}(B)`, tex`P_{\overline{A}}(B)`],
   [tex`v_\max`, tex`v_{\max}`],
   ['10^-3', '10^{-3}'],
+  ['10^+3', '10^{+3}'],
 ]);
 
 drawn('a short bracket never breaks', [['2+(a-b)', tex`2+(a-\nobreak b)`]]);
@@ -49,6 +50,23 @@ drawn('mhchem', [
   [tex`\ce{2H2 + O2 -> 2H2O}`, tex`\ce{2H2 + O2 -> 2H2O}`],
   [tex`\ce{^{14}_{6}C}`, tex`\ce{^{14}_{6}C}`],
   [tex`\ce{SO₄²⁻}`, tex`\ce{SO_{4}^{2-}}`],
+  [tex`\ce{C + O2 --> CO2}`, tex`\ce{C + O2 -> CO2}`],
+  [
+    tex`\ce{A ->[\SI{2}{\bar}] B + \e^-}`,
+    tex`\ce{A ->[$ {2}\,\mathrm{bar}$] B + $ {\mathrm{e}}$^-}`,
+  ],
+]);
+
+drawn('a chemfig on one line', [[tex`\chemfig{CH_3-C~N}`, tex`\mathrm{CH_{3}{-}C{\equiv}N}`]]);
+
+drawn('derivatives', [
+  [tex`\dv[2]{x}{t}`, tex`\frac{\mathrm{d}^{2}x}{\mathrm{d}t^{2}}`],
+  [tex`\dv{t}(mv)`, tex`\frac{\mathrm{d}}{\mathrm{d}t}(mv)`],
+]);
+
+drawn('words stay apart', [
+  [tex`\frac{nombre de cas}{m g h}`, tex`\frac{nombre\ de\ cas}{mgh}`],
+  ['ab ou cd', tex`ab\text{ ou }cd`],
 ]);
 
 drawn('French macros', [
@@ -96,6 +114,7 @@ test.each([
   ['5 µF', tex`5 \mu F`],
   ['a\u00A0=\u202Fb\u200B', 'a = b'],
   ['u₀ × 10⁻³ ≤ π', tex`u_0 \times 10^{-3} \leq \pi`],
+  ['aᵢ₊₁e⁻ᵏᵗ√ 25', tex`a_{i+1}e^{-kt}\sqrt{25}`],
   ['√12 + √(x−1)', tex`\sqrt{12} + \sqrt{x-1}`],
 ])('pasted from a word processor, %s is the same as typed', (pasted, typed) => {
   expect(clean(`$${pasted}$`)).toBe(clean(`$${typed}$`));

@@ -18,7 +18,12 @@ test.each([
   [tex`$\begin{cases}x\end{array}$`, /se terminer par \\end\{cases\}/],
   [tex`$\begin{array}{q}x\end{array}$`, /l, c ou r/],
   [tex`$\qty{3}{\furlong}$`, /\\furlong inconnue/],
-  [tex`$\dv[2]{x}{t}$`, /ni \* ni \[…\]/],
+  [tex`$\norm[2]{x}$`, /ni \* ni \[…\]/],
+  [tex`$\qty[a+b] = c$`, /attend des accolades/],
+  [tex`$\qty(a+b)$`, /attend des accolades/],
+  [tex`\chemfig{C(-[2]H)-OH}`, /chemfig.*SVG/],
+  ['$√|x|$', /\\sqrt/],
+  [tex`% \item réponse : $12$`, /commentaire LaTeX/],
   [tex`\item`, /1\), a\) ou un tiret/],
   [tex`\textbf{gras}`, /\*\*texte\*\*/],
   [tex`\frac{1}{2}`, /entre deux \$/],
@@ -38,6 +43,7 @@ test.each([
   [tex`\begin{alignat}{999999999}a\end{alignat}`, /colonnes/],
   [`$${'{'.repeat(2000)}x${'}'.repeat(2000)}$`, /imbrique/],
   [`$${tex`\left(`.repeat(500)}x${tex`\right)`.repeat(500)}$`, /imbrique/],
+  [`$${tex`\unit[`.repeat(1900)}${']{m}'.repeat(1900)}$`, /imbrique/],
   [`$\\ce{${'A + '.repeat(500)}}$`, /trop longue/],
 ])('case %# is one problem, shown in place among the rest', (typed, message) => {
   const { html, problems, formulaCount } = renderMarkup(`1) Avant $a$\n${typed}\n2) Après $b$`);

@@ -10,6 +10,11 @@ test.each([
   '- 5 + x',
   '+ 3 = y',
   '> 0',
+  '> x + 1',
+  'On a (*), donc par (*), y = 3',
+  'sur ℝ+*, puis sur ℝ-*.',
+  '[A]_{0} et [B]_{0}',
+  '% massique : 12 %',
   '____',
   'Le ____ de f est ____.',
   'a__b__c, __,__',
@@ -31,6 +36,10 @@ test('bold, italics and line breaks are kept', () => {
   expect(clean('**gras**, *penché*\nl’_autre_')).toBe(
     '<p><strong>gras</strong>, <em>penché</em><br>\nl’<em>autre</em></p>\n',
   );
+});
+
+test('italics may end on a sign', () => {
+  expect(clean('*ion H+*, puis')).toContain('<em>ion H+</em>');
 });
 
 test('no line breaks before French punctuation or inside a number', () => {
