@@ -17,6 +17,7 @@ import { motion } from '@/constants/design';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useCloseWhenCovered } from './useCloseWhenCovered';
 import { useReducedMotion } from './useReducedMotion';
 
 export const useOpenSheetCount = create(() => 0);
@@ -36,6 +37,7 @@ export function Sheet({ open, title, onClose, children, footer }: Props) {
   // Android's window can leave out the system bars, and a browser's frame misses a resize.
   const sizes = [useSafeAreaFrame(), useWindowDimensions()];
   const duration = useReducedMotion() ? 1 : motion.short;
+  useCloseWhenCovered(open, onClose);
 
   useEffect(() => {
     if (!open) return;

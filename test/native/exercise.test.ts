@@ -97,14 +97,16 @@ describe('on an exercise', () => {
     expect(await secondsCountedIn(10)).toBe(10);
   });
 
-  test('time counts on an enlarged figure', async () => {
+  test('time counts on an enlarged figure, which a link to another exercise closes', async () => {
     const data = JSON.stringify({ type: 'enlarge', uri: 'data:image/png;base64,AA', caption: '' });
     await act(async () =>
       screen.getByTestId('web-view').props.onMessage({ nativeEvent: { data } }),
     );
     await setWindowFocus(false);
-
     expect([await secondsCountedIn(10), isScreenHeld()]).toEqual([10, true]);
+
+    await followLink(`${ORIGIN}/exercise/variations`);
+    expect(screen.queryByLabelText(/^Fermer/, { includeHiddenElements: true })).toBeNull();
   });
 
   test('an app drawn anew keeps its time, and leaves no twin syncing behind it', async () => {

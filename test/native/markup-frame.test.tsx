@@ -22,6 +22,7 @@ jest.mock('@/hooks/catalogue/useFigures', () => ({
   useFigures: (ids) => Object.fromEntries(ids.map((id) => [id, 'offline'])),
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-router', () => ({ useNavigation: () => ({ addListener() {} }) }));
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 const REPORT = { problems: [], questions: [], figureIds: [], formulaCount: 1 };

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useCloseWhenCovered } from '@/components/ui/useCloseWhenCovered';
 import { countAsInFront } from '@/lib/device/foreground';
 
 import { type EnlargedFigure, figurePage } from './figure-page';
@@ -21,6 +22,7 @@ export function FigureViewer({ figure, onClose }: Props) {
   const caption = figure.caption || t('markup.figure');
   // Studying a figure is work on the exercise, so the timer runs on.
   useEffect(() => countAsInFront(), []);
+  useCloseWhenCovered(true, onClose);
 
   return (
     <Modal
