@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { accents } from '@/constants/design';
 
@@ -25,6 +25,8 @@ export function TextField(props: TextFieldProps) {
           aria-invalid={!!error}
           placeholderTextColor={accents.muted.color}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // iOS leaves a box that scrolls by itself under the keyboard, so only a fixed one does.
+          scrollEnabled={StyleSheet.flatten(input.style)?.height !== undefined}
           {...input}
           onFocus={(event) => {
             setFocused(true);

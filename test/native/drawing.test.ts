@@ -81,6 +81,13 @@ describe.each([
   });
 });
 
+test('the report’s comment grows rather than scrolls, so that iOS brings it into view', async () => {
+  await openSignedIn('/exercise/tangente');
+  await tap('Signaler');
+
+  expect(screen.getByLabelText(/^Commentaire/)).toHaveProp('scrollEnabled', false);
+});
+
 test('Home lies between the system’s bars, and pulling it down reads it again', async () => {
   await openSignedIn('/');
 

@@ -60,7 +60,9 @@ test('a large PNG stays a PNG that fits, and the form outlives the app', async (
   const route = '/editor/exercises/new';
   await openSignedIn(route);
   await wait();
-  fireEvent.changeText(screen.getByPlaceholderText(/l’énoncé/), 'Observe.');
+  const statement = screen.getByPlaceholderText(/l’énoncé/);
+  expect(statement).toHaveProp('scrollEnabled', true);
+  fireEvent.changeText(statement, 'Observe.');
   await tap('Figure');
   const [dataUri = ''] = /data:image\/png[^"]+/.exec(bodiesSentTo(/:commit/).join()) ?? [];
   expect(dataUri.length).toBeGreaterThan(LIMITS.figureLength / 2);
