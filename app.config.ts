@@ -7,6 +7,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { accents, colors } from './constants/design';
 import { parseSettings, type Settings } from './core/settings';
 import { version } from './package.json';
+import { withLightTheme, withNetworkTimeouts } from './scripts/build/android-plugins';
 
 const APP_ID = 'app.leerna';
 
@@ -76,4 +77,4 @@ export function describeApp(settings: Settings, projectRoot: string): ExpoConfig
 }
 
 export default ({ projectRoot }: ConfigContext) =>
-  describeApp(parseSettings(process.env), projectRoot);
+  withNetworkTimeouts(withLightTheme(describeApp(parseSettings(process.env), projectRoot)));

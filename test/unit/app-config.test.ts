@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
 import { packages } from '@/package-lock.json';
+import { withNetworkTimeouts } from '@/scripts/build/android-plugins';
 import { EXPO_ENV } from '@/scripts/build/expo';
 
 const HOST = 'app.leerna.example';
@@ -66,4 +67,24 @@ test('Android neither copies a student’s storage to another phone nor mirrors 
     $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
     _: 'false',
   });
+});
+
+test('a phone in dark mode leaves the app light', () => {
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+
+  expect(theme.$.parent).toBe('Theme.AppCompat.Light.NoActionBar');
+  expect(theme.item.find(({ $ }) => $.name === 'android:forceDarkAllowed')._).toBe('false');
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+});
+
+test('Android’s HTTP client gets its timeouts before React Native starts', async () => {
+  const source = 'package/android/app/src/main/java/com/helloworld/MainApplication.kt';
+  const contents = String(execFileSync('tar', ['-xOzf', 'node_modules/expo/template.tgz', source]));
+  const { mainApplication } = withNetworkTimeouts({}).mods.android;
+
+  const { modResults } = await mainApplication({ modRequest: {}, modResults: { contents } });
+
+  expect(modResults.contents).toMatch(
+    /onCreate\(\).+setOkHttpClientFactory.+readTimeout\(20,.+loadReactNative\(this\)/s,
+  );
 });
