@@ -17,7 +17,7 @@ export function useNewFigure(onStored: (figureId: string) => void) {
   const send = useAction(async (picture: Picture) => {
     const dataUri = await fitPicture(picture).catch(() => null);
     if (dataUri) return latest.current(await saveFigure(server, dataUri));
-    showToast({ message: t(dataUri === null ? 'validation.figureType' : 'editor:tools.tooHeavy') });
+    showToast({ message: t(`editor:tools.${dataUri === null ? 'unreadable' : 'tooHeavy'}`) });
   });
   const pick = useAction(async () => {
     const picture = await pickPicture();

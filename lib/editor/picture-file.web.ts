@@ -1,9 +1,10 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 
-/** The browser's picker gives a whole data URI. */
-export async function readBase64({ base64 = '' }: DocumentPickerAsset): Promise<string> {
-  return base64.slice(base64.indexOf(',') + 1);
+/** The browser's picker gives a whole data URI, and the browser can tell whether it draws. */
+export async function readDrawing({ base64: src = '' }: DocumentPickerAsset): Promise<string> {
+  await Object.assign(new Image(), { src }).decode();
+  return src.slice(src.indexOf(',') + 1);
 }
 
 export function onWhite(image: ImageRef): Promise<ImageRef> {

@@ -3,7 +3,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 
 import { figureSchema } from '@/core/schemas/figure';
 
-import { onWhite, readBase64 } from './picture-file';
+import { onWhite, readDrawing } from './picture-file';
 
 const SVG = 'image/svg+xml';
 const JPEG = 'image/jpeg';
@@ -46,11 +46,7 @@ async function largestThatFits(image: ImageRef, format: SaveFormat, sides: numbe
  * picture. Even a small photograph is drawn again, which leaves behind where it was taken.
  */
 export async function fitPicture(picture: Picture): Promise<string | undefined> {
-  if (picture.mimeType === SVG) {
-    const base64 = await readBase64(picture);
-    if (!atob(base64).includes('<svg')) throw new Error('Not an SVG drawing');
-    return ifItFits(SVG, base64);
-  }
+  if (picture.mimeType === SVG) return ifItFits(SVG, await readDrawing(picture));
   const original = await ImageManipulator.manipulate(picture.uri).renderAsync();
   const image = await scaledTo(Math.max(...SIDES), original);
   if (picture.mimeType === JPEG) return largestThatFits(image, SaveFormat.JPEG, SIDES);

@@ -97,6 +97,7 @@ export const tools = {
   figure: 'Figure',
   sending: 'Sending…',
   caption: 'Figure',
+  unreadable: 'This file does not display. Pick an SVG, PNG or JPEG picture.',
   tooHeavy: 'This drawing is too heavy. Export it as a PNG, which will be scaled down.',
 };
 

@@ -98,6 +98,7 @@ export const tools = {
   figure: 'Figure',
   sending: 'Envoi…',
   caption: 'Figure',
+  unreadable: 'Ce fichier ne s’affiche pas. Choisis une image SVG, PNG ou JPEG.',
   tooHeavy: 'Ce dessin est trop lourd. Exporte-le en PNG : il sera réduit.',
 };
 

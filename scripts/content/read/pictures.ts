@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { unescape } from 'node:querystring';
 
+import { declaresSvg } from '@/core/editor/drawing';
 import { LIMITS } from '@/core/limits';
 import type { Figure } from '@/scripts/content/catalogue';
 import { lineWithin, type Passage, type SourceFile, sourceFile } from '@/scripts/content/problems';
@@ -21,7 +22,7 @@ type Picture = { type: string; bytes: Buffer } | { fault: string };
 function readDrawing(picturePath: string): Picture {
   const text = readLines(sourceFile(picturePath, []))?.join('\n').trim();
   if (text === undefined) return { fault: 'n’est pas en UTF-8' };
-  if (!/<svg\s[^>]*xmlns=["']http:\/\/www\.w3\.org\/2000\/svg["']/.test(text)) {
+  if (!declaresSvg(text)) {
     return { fault: 'ne s’afficherait pas sans <svg xmlns="http://www.w3.org/2000/svg">' };
   }
   return { type: 'svg+xml', bytes: Buffer.from(text) };
