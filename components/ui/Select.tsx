@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import type { Option } from './options';
 import { OptionChoice, SelectOption } from './SelectOption';
 import { Text } from './Text';
+import { useListKeys } from './useListKeys';
 import { useListPlacement } from './useListPlacement';
 
 export interface SelectProps<T> extends FieldFrameProps {
@@ -32,7 +33,9 @@ export function Select<T extends string | number>(props: SelectProps<T>) {
   const dropdown = useRef<IDropdownRef>(null);
   const [open, setOpen] = useState(false);
   const { field, chooseSide, side, offsets } = useListPlacement();
-  const chosen = options.find((option) => option.value === value);
+  const chosenAt = options.findIndex((option) => option.value === value);
+  const chosen = options[chosenAt];
+  useListKeys(field, open, chosenAt);
 
   function choose(choice: unknown): void {
     dropdown.current?.close();

@@ -21,7 +21,7 @@ export function SelectOption({ item, onLayout }: Props) {
       role="menuitem"
       onLayout={onLayout}
       onPress={() => choose?.(item.value)}
-      className={`min-h-12 flex-row items-center gap-2 px-3.5 py-2 active:bg-muted-tint ${isChosen ? 'bg-brand-tint' : ''}`}
+      className={`min-h-12 flex-row items-center gap-2 px-3.5 py-2 active:bg-muted-tint web:-outline-offset-4 ${isChosen ? 'bg-brand-tint' : ''}`}
     >
       <View className="flex-1">
         <Text size="lead" tone={isChosen ? 'brand' : 'plain'}>

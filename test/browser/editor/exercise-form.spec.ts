@@ -2,13 +2,20 @@ import { LIMITS } from '@/core/limits';
 import { checkAccess } from '@/test/browser/support/access';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
-import { button, field, markup, openTab, shown, toast } from '@/test/browser/support/locators';
+import {
+  button,
+  field,
+  markup,
+  openTab,
+  select,
+  shown,
+  toast,
+} from '@/test/browser/support/locators';
 import { expectStored } from '@/test/browser/support/server-data';
 import { readCollection } from '@/test/support/database';
 
 import {
   addFigure,
-  choose,
   fill,
   LAPTOP,
   openOwnExercise,
@@ -50,7 +57,17 @@ test('each limit shows at its field, and a problem is saved only where no studen
   await expect(preview(page).locator('section[data-question]')).toHaveCount(3);
   await expect(shown(page, /^Ligne 3/)).toBeVisible();
   await saveAndRead(page, 'Corrige les problèmes du texte');
-  await choose(page, 'État du corrigé', 'Brouillon');
+  await select(page, 'État du corrigé').focus();
+  for (const [key, name] of [
+    ['ArrowDown', 'À vérifier'],
+    ['v', 'Vérifié'],
+    ['ArrowUp', 'À vérifier'],
+    ['Home', 'Brouillon'],
+  ] as const) {
+    await page.keyboard.press(key);
+    await expect(page.getByRole('menuitem', { name })).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
   await saveAndRead(page, 'Corrigé enregistré.');
   await expectStored(`solutions/${exercise.id}`, { status: 'draft' });
 });
@@ -89,12 +106,16 @@ test('the tools write at the caret, and a heavy picture is scaled down to fit', 
   await expect(statement).toHaveValue(/\.\n\\tkzTabInit/);
 
   await addFigure(page, 'image/png', Buffer.from('not a picture'));
-  await expect(toast(page, 'Choisis une image SVG, PNG ou JPEG.')).toBeVisible();
+  const refusal = toast(page, 'Choisis une image SVG, PNG ou JPEG.');
+  await expect(refusal).toBeVisible();
   const heavy = Buffer.from(await page.evaluate(drawHeavyPicture), 'base64');
   expect(heavy.length).toBeGreaterThan(5 * LIMITS.figureLength);
   await addFigure(page, 'image/png', heavy);
   const image = preview(page).locator('img[src^="data:"]');
   await expect.poll(() => image.evaluate(inspect)).toEqual({ corner: '255,255,255,255', shape: 2 });
+  await expect(refusal).toBeHidden();
+  await addFigure(page, 'image/svg+xml', Buffer.from('<svg viewBox="0 0 9 9"><circle r="2"/>'));
+  await expect(refusal).toBeVisible();
   expect(await readCollection('figures')).toHaveLength(1);
 
   await button(page, 'Aide-mémoire').click();
