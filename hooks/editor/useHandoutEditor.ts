@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import { HANDOUT_FORM, handoutValuesOf } from '@/core/editor/handout-form';
+import { showToast } from '@/components/ui/toasts';
+import { HANDOUT_FORM, handoutValuesOf, lacksExercises } from '@/core/editor/handout-form';
 import { refusal } from '@/core/failure';
 import type { FilledHandout } from '@/core/schemas/handout';
 import { useAccount } from '@/hooks/account/AccountProvider';
@@ -19,7 +20,11 @@ export function useHandoutEditor({ id, stored, drafts, start }: Opened<FilledHan
 
   const save = useWrite(async (server) => {
     const checked = await form.check();
-    if (!checked) return undefined;
+    if (!checked) {
+      const cause = lacksExercises(form.values) ? 'handout.needsExercise' : 'form.invalid';
+      showToast({ message: t(`editor:${cause}`) });
+      return undefined;
+    }
     const { subjectId, grade, published } = checked.input;
     // No function sees a handout, so this is the only check of its text.
     if (published && (await intro.hasProblems())) throw refusal('markup-problems');

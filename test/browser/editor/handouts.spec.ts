@@ -1,7 +1,15 @@
 import { checkAccess } from '@/test/browser/support/access';
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
-import { button, card, field, heading, openTab, toggle } from '@/test/browser/support/locators';
+import {
+  button,
+  card,
+  field,
+  heading,
+  openTab,
+  toast,
+  toggle,
+} from '@/test/browser/support/locators';
 import { startAt } from '@/test/browser/support/start';
 import { db } from '@/test/support/admin';
 import { createEditor, createExercise, createHandout } from '@/test/support/data';
@@ -21,6 +29,11 @@ test('a handout is written, filled, ordered and published on a small phone', asy
   await startAt(page, '/editor/handouts', await createEditor());
   await button(page, 'Nouvelle fiche').click();
   await fill(page, { Titre: 'Tout réviser', Introduction: 'Retiens $\\fracc{1}$.' });
+  await publishSwitch(page).click();
+  await button(page, 'Enregistrer').click();
+  await expect(toast(page, 'Choisis au moins un exercice')).toHaveCount(2);
+  expect(await readCollection('handouts')).toEqual([]);
+  await publishSwitch(page).click();
   await button(page, 'Choisir des exercices').click();
   await expect(page.getByRole('checkbox')).toHaveCount(3);
   for (const name of ['un', 'deux', 'trois']) await toggle(page, `Exercice ${name}`).click();

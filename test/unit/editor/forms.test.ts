@@ -1,5 +1,6 @@
 import { LESSON_FORM, lessonValuesOf } from '@/core/editor/catalogue-forms';
 import { EXERCISE_FORM, newExerciseValues } from '@/core/editor/exercise-form';
+import { HANDOUT_FORM, handoutValuesOf } from '@/core/editor/handout-form';
 import { moved } from '@/core/editor/id-lists';
 import { afterVoidedVerdict, solutionValuesOf } from '@/core/editor/solution-form';
 import { solutionSchema } from '@/core/schemas/solution';
@@ -43,6 +44,18 @@ test('an empty position is not taken for 0', () => {
     { message: 'position' },
   ]);
 });
+
+test.each([
+  [true, [], false],
+  [true, ['tangente'], true],
+  [false, [], true],
+])(
+  'a handout, published: %s, with the exercises %j, saves: %s',
+  (published, exerciseIds, saves) => {
+    const values = handoutValuesOf(null, { title: 'Réviser', published, exerciseIds });
+    expect(HANDOUT_FORM.rules.safeParse(values).success).toBe(saves);
+  },
+);
 
 test('stored starting values that no longer fit are ignored', () => {
   expect(newExerciseValues('e', { grade: 9 })).toEqual(newExerciseValues('e', {}));

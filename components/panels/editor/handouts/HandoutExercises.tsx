@@ -5,9 +5,10 @@ import { Pending } from '@/components/domain/screen/Pending';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { HandoutValues } from '@/core/editor/handout-form';
+import { type HandoutValues, lacksExercises, shownExercises } from '@/core/editor/handout-form';
 import { moved, toggled } from '@/core/editor/id-lists';
 import { LIMITS } from '@/core/limits';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
@@ -28,13 +29,19 @@ export function HandoutExercises({ handout, exercises, onChange, readOnly }: Pro
   const t = useEditorTexts();
   const [picking, setPicking] = useState(false);
   const ids = handout.exerciseIds;
+  const listed = exercises.data ?? [];
+  const isUnseen = listed.length > 0 && shownExercises(handout, listed).length === 0;
   return (
     <FieldFrame
       label={t('editor:sections.exercises')}
       counter={`${ids.length}/${LIMITS.exercisesPerHandout}`}
+      error={lacksExercises(handout) ? t('editor:handout.needsExercise') : undefined}
     >
+      {handout.published && isUnseen && (
+        <Notice icon="eye-off-outline" text={t('editor:handout.unseen')} />
+      )}
       {ids.length > 0 && <Pending load={exercises} height={60} count={ids.length} />}
-      {exercises.data?.map((exercise, index, all) => {
+      {listed.map((exercise, index) => {
         const { id, title } = exercise;
         return (
           <View
@@ -58,7 +65,7 @@ export function HandoutExercises({ handout, exercises, onChange, readOnly }: Pro
                 <IconButton
                   icon="arrow-down"
                   label={t('editor:handout.down', { title })}
-                  disabled={index === all.length - 1}
+                  disabled={index === listed.length - 1}
                   onPress={() => onChange(moved(ids, id, 1))}
                 />
                 <IconButton

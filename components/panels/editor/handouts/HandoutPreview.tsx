@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { HandoutCover } from '@/components/domain/handouts/HandoutCover';
 import { RowCard } from '@/components/ui/RowCard';
-import type { HandoutValues } from '@/core/editor/handout-form';
+import { type HandoutValues, shownExercises } from '@/core/editor/handout-form';
 import type { MarkupReport } from '@/core/markup/protocol';
 import type { Exercise } from '@/core/schemas/exercise';
 import { useEditorTexts } from '@/hooks/editor/useEditorTexts';
@@ -17,7 +17,7 @@ interface Props {
 
 export function HandoutPreview({ handout, exercises = [], onRendered }: Props) {
   const t = useEditorTexts();
-  const shown = exercises.filter(({ published, grade }) => published && grade === handout.grade);
+  const shown = shownExercises(handout, exercises);
   return (
     <>
       <HandoutCover
