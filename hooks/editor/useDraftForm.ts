@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type DefaultValues, useForm, useWatch } from 'react-hook-form';
 
 import { type FormModel, type FormValues, isSameContent } from '@/core/editor/form-values';
+import { watchForeground } from '@/lib/device/foreground';
 import type { Drafts } from '@/lib/editor/drafts';
 
 /** What a page needs of any of its forms. */
@@ -54,6 +56,13 @@ export function useDraftForm<Values extends FormValues, Input>(
   });
   const changes = JSON.stringify([values, latest]);
   useEffect(() => reconcile(), [changes]);
+
+  // Two tabs on the same content share one stored draft, so each puts its own back as it is left.
+  const navigation = useNavigation();
+  const keepAgain = useEffectEvent(() => {
+    if (unsaved && navigation.isFocused() && !isSameContent(values, first)) reconcile();
+  });
+  useEffect(() => watchForeground((inFront) => inFront || keepAgain()), []);
 
   const amend = (changed: Partial<Values>) => form.setValues(changed);
 

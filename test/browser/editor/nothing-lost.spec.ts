@@ -56,6 +56,27 @@ test('a new exercise survives a reload and a lost answer, and is created once', 
   });
 });
 
+test('each of two tabs keeps what was typed in it', async ({ page, context }) => {
+  await openOwnExercise(page);
+  const other = await context.newPage();
+  await other.goto(page.url());
+  await expect(field(other, 'Titre')).toBeVisible();
+  await fill(page, { Titre: 'Ici' });
+  await fill(other, { Titre: 'Là-bas' });
+  await page.reload();
+  await expect(field(page, 'Titre')).toHaveValue('Ici');
+
+  await page.goto('/editor/exercises/new');
+  await fill(page, { Titre: 'Le premier' });
+  await other.goto(page.url());
+  await expect(field(other, 'Titre')).toHaveValue('');
+  await choose(other, 'Leçon', 'Dérivation');
+  await fill(other, TYPED);
+  await saveAndRead(other, 'Enregistré, sans être publié.');
+  await page.reload();
+  await expect(field(page, 'Titre')).toHaveValue('Le premier');
+});
+
 test('what was typed survives a failed save and an expired session', async ({
   page,
   network,
