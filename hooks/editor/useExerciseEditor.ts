@@ -41,7 +41,9 @@ export function useExerciseEditor(opened: Opened<WholeExercise>, firstTab: Exerc
 
   function showErrors(onTab: ExerciseTab): undefined {
     setTab(onTab);
-    showToast({ message: t('editor:form.invalid') });
+    // A text with an error takes the focus and so comes into sight. A dropdown does not.
+    const cause = exercise.values.lessonId ? 'form.invalid' : 'exercise.needsLesson';
+    showToast({ message: t(`editor:${cause}`) });
   }
 
   const ifRefusedShow = (onTab: ExerciseTab) => (error: unknown) => {

@@ -59,6 +59,7 @@ function ExerciseForm({ opened, ...route }: RouteOptions & { opened: Opened<Whol
           onRendered={setReports}
         />
       }
+      previewOf={tab === 'solution' ? tab : 'statement'}
       newer={
         <ExercisePreview
           exercise={exercise.latest}

@@ -37,7 +37,10 @@ export function ExerciseNotices({ editor }: { editor: ExerciseEditor }) {
         <Notice
           icon="time-outline"
           text={t('editor:verdict.pending')}
-          action={{ label: t('editor:verify.action'), onPress: () => verdict.run(stored) }}
+          action={{
+            label: t(verdict.busy ? 'editor:tools.sending' : 'editor:verify.action'),
+            onPress: () => verdict.run(stored),
+          }}
         />
       )}
       {tab === 'solution' && status === 'verified' && <VerdictNotice solution={stored.solution} />}

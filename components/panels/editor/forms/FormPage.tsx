@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ConsolePage } from '@/components/panels/editor/shell/ConsolePage';
@@ -27,15 +27,19 @@ interface Props {
   back?: string;
   /** The student's view of what is typed. */
   preview?: ReactNode;
+  /** Names the text that the preview opens with. When it changes, the preview returns there. */
+  previewOf?: string;
   /** The server's version, shown when it is newer than the one typed over. */
   newer: ReactNode;
   children: ReactNode;
 }
 
 export function FormPage(props: Props) {
-  const { kind, opened, forms, lock, save, toggle, back, preview, newer, children } = props;
+  const { kind, opened, forms, lock, save, toggle, back, preview, previewOf, newer } = props;
   const t = useEditorTexts();
   const { columns } = useLayout();
+  const previewPane = useRef<ScrollView>(null);
+  useEffect(() => void previewPane.current?.scrollTo({ y: 0, animated: false }), [previewOf]);
   const exists = opened.stored !== null;
   const outdated = forms.filter((form) => form.outdated);
   const atRest = exists ? 'upToDate' : 'blank';
@@ -70,6 +74,7 @@ export function FormPage(props: Props) {
           <View className="gap-3 bg-muted-tint px-4 py-5">
             {previewTitle}
             <ScrollView
+              ref={previewPane}
               tabIndex={0}
               className="w-[360px] rounded-sheet bg-background"
               contentContainerClassName="gap-3 p-4"
@@ -88,7 +93,7 @@ export function FormPage(props: Props) {
       }
     >
       <PageBody>
-        {children}
+        {props.children}
         {preview && !columns && (
           <View className="mt-2 gap-3 border-y border-border py-4">
             {previewTitle}
