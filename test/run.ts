@@ -80,6 +80,8 @@ async function runStages(stages: StageName[], args: string[]) {
 }
 
 runMain(async () => {
+  // Halves the Firestore emulator's share of the processor: a run is too short to repay optimising.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const words = process.argv.slice(2);
   if (words[0] === 'keep') return keepEmulators();
 
