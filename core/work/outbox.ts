@@ -33,20 +33,27 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ restored, storage, clock, newId }: OutboxParts) {
   const store = createStore<WorkState>(() => ({ ...restored, askAgainAt: {}, retrying: false }));
 
+  /** In memory only. No entry means that it is removed. */
+  function learnEntry(exerciseId: string, entry?: OutboxEntry): void {
+    const { [exerciseId]: _, ...others } = store.getState().entries;
+    store.setState({ entries: entry ? { ...others, [exerciseId]: entry } : others });
+  }
+
   function change(exerciseId: string, edit: (entry: OutboxEntry) => Partial<OutboxEntry>): void {
     const { attempts, entries } = store.getState();
-    const { [exerciseId]: before = outboxEntrySchema.parse({ deviceId: newId() }), ...others } =
-      entries;
+    const before = entries[exerciseId] ?? outboxEntrySchema.parse({ deviceId: newId() });
     const after = { ...before, ...edit(before) };
     const stillCounts = after.milliseconds > 0 && !attempts[exerciseId]?.unlockedAt;
     const needed = stillCounts || isWaiting(after) || after.unlockSeconds !== undefined;
-    store.setState({ entries: needed ? { ...others, [exerciseId]: after } : others });
-    void storage.saveEntry(exerciseId, needed ? after : undefined);
+    const entry = needed ? after : undefined;
+    learnEntry(exerciseId, entry);
+    void storage.saveEntry(exerciseId, entry);
   }
 
   return {
     store,
     change,
+    learnEntry,
 
     addTime(exerciseId: string, milliseconds: number): void {
       const secondsByDevice = store.getState().attempts[exerciseId]?.secondsByDevice;

@@ -1,5 +1,7 @@
 import type { ZodType } from 'zod';
 
+import { watchOtherTabs } from '@/lib/device/other-tabs';
+
 import type { BudgetedDisk } from './budgeted-disk';
 import { decode, encode, KEY_PREFIX, keyOf, type Shelf } from './format';
 
@@ -43,6 +45,15 @@ export function storageOf(disk: BudgetedDisk, owner: string) {
         return Object.fromEntries(
           values.flatMap((value, index) => (value === undefined ? [] : [[rests[index], value]])),
         );
+      },
+
+      /** Calls back when another tab changes an entry whose name starts so. Returns the way to stop. */
+      watch<T>(prefix: string, schema: ZodType<T>, onChange: (rest: string, value?: T) => void) {
+        return watchOtherTabs(async (changed) => {
+          if (!changed.startsWith(key(prefix))) return;
+          const rest = changed.slice(key(prefix).length);
+          onChange(rest, (await readMany([prefix + rest], schema))[0]);
+        });
       },
     };
   }

@@ -1,5 +1,5 @@
 import { knownAttemptsSchema, NO_ATTEMPTS } from '@/core/work/known-attempts';
-import type { OutboxStorage } from '@/core/work/outbox';
+import type { Outbox, OutboxStorage } from '@/core/work/outbox';
 import { outboxEntrySchema } from '@/core/work/outbox-entry';
 
 import type { AccountStorage } from './account-storage';
@@ -14,6 +14,17 @@ export async function restoreWork({ kept, earned }: AccountStorage) {
     earned.read(ATTEMPTS, knownAttemptsSchema),
   ]);
   return { entries, ...known };
+}
+
+/** A tab that missed another's work would save its own older state over it. */
+export function followOtherTabs({ kept, earned }: AccountStorage, outbox: Outbox): () => void {
+  const stops = [
+    kept.watch(OUTBOX, outboxEntrySchema, outbox.learnEntry),
+    earned.watch(ATTEMPTS, knownAttemptsSchema, (_, known) => {
+      if (known) void outbox.learnAttempts(known.attempts, known.readUntil);
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 export function outboxStorageOf({ kept, earned }: AccountStorage): OutboxStorage {

@@ -114,6 +114,26 @@ test('a minute on a phone that hears no answer and a minute on another make two'
   await expectStored(exercisePath, { viewCount: 1 });
 });
 
+test('a tab left open carries on from what another did offline', async ({
+  page,
+  context,
+  network,
+}) => {
+  const { open, exercise } = await startInLesson(page);
+  await network.cut();
+  const otherTab = await context.newPage();
+  const clock = await driveClock(otherTab);
+  await otherTab.goto(`/exercise/${exercise.id}`);
+  await clock.work(20);
+  await toggle(otherTab, 'J’aime').click();
+  await otherTab.close();
+
+  await expect(card(page, exercise.title)).toContainText('encore 01:40');
+  await open();
+  await page.reload();
+  await expect(toggle(page, 'J’aime')).toBeChecked();
+});
+
 test('corrupt copies and a full disk cost no work', async ({ page, clock, network }) => {
   const { open, attemptPath } = await startInLesson(page);
   await network.cut();
