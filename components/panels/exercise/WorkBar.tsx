@@ -9,6 +9,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import type { Exercise } from '@/core/schemas/exercise';
 import { useReport } from '@/hooks/exercise/useReport';
 import { useShare } from '@/hooks/exercise/useShare';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 import { useMarks } from '@/hooks/work/useMarks';
 import { solutionRoute } from '@/lib/links/routes';
 
@@ -24,6 +25,8 @@ export function WorkBar({ exercise, handoutId, statementOnShow }: Props) {
   const { done, liked, toggleDone, toggleLiked } = useMarks(exercise.id);
   const share = useShare(exercise);
   const report = useReport(exercise.id);
+  // These actions take the place of « Exercice suivant » and « Continuer la fiche ».
+  const pointerEvents = useJustAppeared() ? 'none' : 'auto';
   return (
     <BottomBar>
       <UnlockTimer
@@ -31,7 +34,7 @@ export function WorkBar({ exercise, handoutId, statementOnShow }: Props) {
         statementOnShow={statementOnShow && !share.busy}
         onShowSolution={() => router.navigate(solutionRoute(exercise.id, handoutId))}
       />
-      <View className="-mb-1 flex-row">
+      <View className="-mb-1 flex-row" style={{ pointerEvents }}>
         <ActionButton
           icon="checkmark-circle-outline"
           label={t('exercise.done')}

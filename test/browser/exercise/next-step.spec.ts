@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expectRefusal } from '@/test/browser/support/faults';
 import { expect, test } from '@/test/browser/support/fixtures';
 import { expectCards, filterBy } from '@/test/browser/support/lists';
-import { button, card, heading, toggle } from '@/test/browser/support/locators';
+import { button, card, heading, sheet, toggle } from '@/test/browser/support/locators';
 import { createFilledLesson, markUnlocked } from '@/test/browser/support/server-data';
 import { startAt } from '@/test/browser/support/start';
 import { createHandout, createStudent } from '@/test/support/data';
@@ -13,6 +13,18 @@ async function finish(page: Page, title: string, nextStep: string) {
   await toggle(page, 'Terminé').click();
   await button(page, nextStep).click();
 }
+
+/** The second tap lands on the same spot, as soon as a timer is there. */
+const doubleTap = (target: Locator) =>
+  target.evaluate((element: HTMLElement) => {
+    const { right, y, height } = element.getBoundingClientRect();
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role="timer"]')?.checkVisibility()) return;
+      observer.disconnect();
+      (document.elementFromPoint(right - 20, y + height / 2) as HTMLElement).click();
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    element.click();
+  });
 
 test.beforeEach(async () => {
   await createFilledLesson({ id: 'derivation', title: 'Dérivation', order: 1 }, [
@@ -43,7 +55,9 @@ test('the next step climbs the lesson, returns to what is left, then moves on', 
   await expect(heading(page, 'Salut, Awa')).toBeVisible();
 });
 
-test('from a solution, Back on the next exercise leads to the list', async ({ page }) => {
+test('from a solution, a double tap only opens the next exercise, and Back the list', async ({
+  page,
+}) => {
   const student = await createStudent();
   await markUnlocked(student, 'medium');
   await startAt(page, '/lesson/derivation', student);
@@ -51,8 +65,10 @@ test('from a solution, Back on the next exercise leads to the list', async ({ pa
   for (const goBack of [() => button(page, 'Retour').click(), () => page.goBack()]) {
     await card(page, 'Polynôme').click();
     await button(page, 'Voir le corrigé').click();
-    await button(page, 'Exercice suivant').click();
+    await expect(button(page, 'Exercice suivant')).toBeEnabled();
+    await doubleTap(button(page, 'Exercice suivant'));
     await expect(heading(page, 'Enclos')).toBeVisible();
+    await expect(sheet(page)).toBeHidden();
     await expect(page).toHaveURL('/exercise/hard');
     await goBack();
     await expect(card(page, 'Tangente')).toBeVisible();
