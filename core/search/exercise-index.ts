@@ -9,7 +9,7 @@ import {
 
 import { GRAMMAR_WORDS } from './french';
 import { plainTextOf } from './plain-text';
-import { readingsOf, type Sought } from './query';
+import { readingsOf, type Sought, wholeSubjectsIn } from './query';
 import { type Field, FIELD_POINTS, type Finding, findingOf } from './ranking';
 import { Vocabulary } from './vocabulary';
 import { spellingOf, splitWords } from './words';
@@ -67,6 +67,18 @@ export class ExerciseIndex {
 
   /** Every match, in no order. */
   find(spellings: string[]): Match[] {
+    const matches = this.findByWords(spellings);
+    const subjectIds = wholeSubjectsIn(spellings);
+    if (subjectIds.length === 0) return matches;
+
+    const found = new Set(matches.map(({ id }) => id));
+    const others = [...this.entries.values()].filter(
+      ({ id, exercise }) => !found.has(id) && subjectIds.includes(exercise.subjectId),
+    );
+    return [...matches, ...others.map((entry) => ({ ...entry, findings: [] }))];
+  }
+
+  private findByWords(spellings: string[]): Match[] {
     for (const reading of readingsOf(spellings, this.vocabulary)) {
       const matches = this.matching(reading);
       if (matches.length > 0) return matches;

@@ -1,3 +1,5 @@
+import type { SubjectId } from '@/core/schemas/school';
+
 // Every function here takes a spelling: a word without case or accents.
 
 const setOf = (words: string) => new Set(words.split(/\s+/));
@@ -13,6 +15,13 @@ export const FILLER_TERMS = setOf(`aide bac besoin calculer chapitre cherche chi
   correction corrige cour demain demontrer determiner devoir difficile etudier exercice exo facile
   faire fiche lecon math mathematique montrer niveau physique premiere probleme resoudre reviser
   revision seconde serie stp sujet svp terminale tle trouver veux`);
+
+export const SUBJECT_TERMS = new Map<string, SubjectId>([
+  ['math', 'math'],
+  ['mathematique', 'math'],
+  ['physique', 'physics'],
+  ['chimie', 'chemistry'],
+]);
 
 /** The form in the index, shared by singular and plural, and by « dérivé » and « dérivée ». */
 export function termOf(spelling: string): string {

@@ -1,4 +1,6 @@
-import { FILLER_TERMS, GRAMMAR_WORDS, rootOf, termOf } from './french';
+import type { SubjectId } from '@/core/schemas/school';
+
+import { FILLER_TERMS, GRAMMAR_WORDS, rootOf, SUBJECT_TERMS, termOf } from './french';
 import { isCommandName } from './plain-formula';
 import { Vocabulary } from './vocabulary';
 import { wordsOf } from './words';
@@ -29,6 +31,12 @@ export function spellingsToSeek(text: string): string[] {
   const telling = spellings.filter((spelling) => !GRAMMAR_WORDS.has(spelling));
   // On its own, « sur » is « surface » half typed.
   return telling.length > 0 ? telling.slice(0, MOST_WORDS) : spellings.slice(-1);
+}
+
+/** « exercices de chimie » names no topic, so it asks for the whole subject. */
+export function wholeSubjectsIn(spellings: string[]): SubjectId[] {
+  if (!spellings.every(isAside)) return [];
+  return spellings.flatMap((spelling) => SUBJECT_TERMS.get(termOf(spelling)) ?? []);
 }
 
 /** Ways to understand a query, the most literal first. The first to find something is right. */

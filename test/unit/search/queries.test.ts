@@ -49,6 +49,21 @@ test.each([
 });
 
 test.each([
+  ['Maths', ['La tontine']],
+  ['exercices corrigés de mathématiques', ['La tontine']],
+  ['physique', ['Une transformation physique', 'Le pendule']],
+  ['pendule physique', ['Le pendule']],
+  ['chimie zanzibar', []],
+])('a subject named with no topic gives its exercises: %s', (text, found) => {
+  const shelf = shelfOf([
+    { title: 'La tontine', subjectId: 'math' },
+    { title: 'Le pendule', subjectId: 'physics' },
+    { title: 'Une transformation physique', subjectId: 'chemistry' },
+  ]);
+  expect(shelf.titles(text)).toEqual(found);
+});
+
+test.each([
   ['foton', 'Un photon'],
   ['sinteze', 'Synthèse'],
   ['exponanciel', 'Les noyaux'],
