@@ -40,7 +40,8 @@ export function Screen({ title, children, footer, inTabs, needsNetwork }: Props)
     >
       <View
         role="main"
-        className="flex-1 bg-background"
+        // A browser only draws one tab over the others, whose buttons the keyboard would still reach.
+        className={`flex-1 bg-background ${inTabs && !focused ? 'web:invisible' : ''}`}
         style={{
           paddingTop: insets.top,
           paddingLeft: insets.left,

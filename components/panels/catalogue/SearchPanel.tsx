@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { GradeHeader } from '@/components/domain/grade/GradeHeader';
 import { Screen } from '@/components/domain/screen/Screen';
@@ -16,11 +18,18 @@ export function SearchPanel() {
   const { t } = useTranslation();
   const search = useSearch();
   const { active, offline } = search;
+  const box = useRef<TextInput>(null);
+
+  function clear(): void {
+    search.setTyped('');
+    box.current?.focus();
+  }
 
   return (
     <Screen title={t('search.title')} inTabs>
       <GradeHeader title={t('search.title')} large />
       <TextField
+        ref={box}
         className={`${COLUMN} pb-3`}
         label={t('search.field')}
         labelHidden
@@ -40,7 +49,7 @@ export function SearchPanel() {
               icon="close-circle"
               tone="muted"
               label={t('search.clear')}
-              onPress={() => search.setTyped('')}
+              onPress={clear}
             />
           )
         }

@@ -87,6 +87,7 @@ test('a late reply never replaces a newer one, and a cleared search does not com
   await expectCards(page, ['quotient']);
 
   await button(page, 'Effacer la recherche').click();
+  await expect(box(page)).toBeFocused();
   await expect(heading(page, 'Que veux-tu réviser')).toBeVisible();
   await network.silence(/searchExercises/);
   await box(page).fill('rapide');

@@ -3,7 +3,7 @@ import { heading, openTab } from '@/test/browser/support/locators';
 import { signIn } from '@/test/browser/support/sign-in';
 import { createExercise, createStudent } from '@/test/support/data';
 
-test('each page names itself, in French', async ({ page }) => {
+test('each page names itself, in French, and leaves no other within reach', async ({ page }) => {
   const { title } = await createExercise();
   await page.goto('/');
   await expect(page).toHaveTitle('Connexion · Leerna');
@@ -13,6 +13,7 @@ test('each page names itself, in French', async ({ page }) => {
   for (const name of ['Recherche', 'Fiches', 'Profil', 'Accueil']) {
     await openTab(page, name);
     await expect(page).toHaveTitle(`${name} · Leerna`);
+    await expect(page.locator('[aria-hidden="true"] button:visible')).toHaveCount(0);
   }
   for (const name of ['Mathématiques', 'Dérivation', title]) {
     await page.getByRole('button', { name }).click();
