@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Exercise } from '@/core/schemas/exercise';
 import { type Lesson, lessonSchema, subjectSchema } from '@/core/schemas/lesson';
 import { resourceSchema } from '@/core/schemas/resource';
 import { type Grade, GRADES } from '@/core/schemas/school';
@@ -26,6 +27,18 @@ export function subjectsQuery({ storage, server }: Sources) {
 export function lessonsQuery({ storage, server }: Sources, grade: Grade) {
   const fetch = () => fetchLessons(server, grade);
   return storedQuery(storage.copy, ['lessons', grade], lessonsSchema, fetch);
+}
+
+/** Has lessons read again when an exercise turns out to have been published, moved or withdrawn. */
+export function checkLessons(sources: Sources, id: string, exercise: Exercise | null): void {
+  for (const grade of GRADES) {
+    const { queryKey } = lessonsQuery(sources, grade);
+    const lessons = sources.queries.getQueryData(queryKey);
+    const listedIn = lessons?.find(({ exerciseIds }) => exerciseIds.includes(id))?.id;
+    const belongsIn = exercise?.grade === grade ? exercise.lessonId : undefined;
+    if (listedIn === belongsIn) continue;
+    void sources.queries.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
 }
 
 /** Taken from its grade's lessons where they were read; only a link reads it alone. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Exercise, exerciseSchema } from '@/core/schemas/exercise';
 
+import { checkLessons } from './catalogue';
 import { findListed, type Sources } from './sources';
 
 // An exercise is stored once, whichever list brought it, and a stored list holds only ids.
@@ -44,7 +45,9 @@ export function findInLists({ queries }: Sources, id: string): Exercise | undefi
 }
 
 /** Stores the latest state of one exercise, and shows it in the lists that hold it. */
-export function keepExercise({ queries, storage }: Sources, id: string, latest: Exercise | null) {
+export function keepExercise(sources: Sources, id: string, latest: Exercise | null) {
+  const { queries, storage } = sources;
+  checkLessons(sources, id, latest);
   for (const [key, list] of queries.getQueriesData<Exercise[]>({ queryKey: [LISTS] })) {
     if (!list?.some((exercise) => exercise.id === id)) continue;
     const changed = list.flatMap((exercise) => (exercise.id === id ? (latest ?? []) : exercise));

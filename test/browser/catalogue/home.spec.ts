@@ -3,7 +3,7 @@ import { expect, test } from '@/test/browser/support/fixtures';
 import { button, card, heading, toggle } from '@/test/browser/support/locators';
 import { createFilledLesson, markDone } from '@/test/browser/support/server-data';
 import { startAt } from '@/test/browser/support/start';
-import { createAttempt, createStudent } from '@/test/support/data';
+import { createAttempt, createExercise, createStudent } from '@/test/support/data';
 
 test('the track’s lessons come first, none is hidden, and an exercise is three taps away', async ({
   page,
@@ -26,7 +26,10 @@ test('the track’s lessons come first, none is hidden, and an exercise is three
   await expect(heading(page, 'Trois points')).toBeVisible();
 });
 
-test('« À reprendre » lists what is started and not done, latest first', async ({ page }) => {
+test('« À reprendre » lists what is started and not done, latest first', async ({
+  page,
+  clock,
+}) => {
   const student = await createStudent();
   const attempts = {
     Regard: { secondsSpent: 14 },
@@ -38,7 +41,7 @@ test('« À reprendre » lists what is started and not done, latest first', asyn
   };
   const ids = Object.keys(attempts);
   await createFilledLesson(
-    {},
+    { id: 'derivation' },
     ids.map((id) => ({ id, title: id, solution: {}, published: id !== 'Retire' })),
   );
   for (const [age, [id, fields]] of Object.entries(attempts).entries()) {
@@ -53,8 +56,15 @@ test('« À reprendre » lists what is started and not done, latest first', asyn
     /AncienCorrigé dans 00:20/,
   ]);
 
+  // Published after Home read its lessons.
+  await createExercise({ title: 'Nouveau', lessonId: 'derivation', solution: {} });
+  for (const name of ['Mathématiques', 'Dérivation', 'Nouveau']) await card(page, name).click();
+  await clock.work(15);
+  await page.evaluate('history.go(-3)');
+  await expect(toResume).toHaveText([/Nouveau/, /Entame/, /Ouvert/, /Ancien/]);
+
   await card(page, 'Ouvert').click();
   await toggle(page, 'Terminé').click();
   await button(page, 'Retour').click();
-  await expect(toResume).toHaveText([/Entame/, /Ancien/]);
+  await expect(toResume).toHaveText([/Nouveau/, /Entame/, /Ancien/]);
 });
