@@ -9,6 +9,7 @@ import { withBudget } from '@/lib/storage/budgeted-disk';
 
 const NOTICES = {
   onWithdrawn: () => showToast({ message: t('exercise.withdrawn') }),
+  onErased: () => showToast({ message: t('deletion.done') }),
   // Either way the last student's toast goes, and with it what its button would do.
   onSignedOut: (byChoice: boolean) =>
     byChoice ? hideToast() : showToast({ message: t('failure.signed-out') }),

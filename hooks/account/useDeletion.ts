@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toasts';
 import { useServices } from '@/hooks/ServicesProvider';
 import { useAction } from '@/hooks/useAction';
 
@@ -10,7 +8,6 @@ import { useAccount } from './AccountProvider';
 const CONFIRMING_WORD = /^\s*(supprimer|delete)\s*$/i;
 
 export function useDeletion() {
-  const { t } = useTranslation();
   const { session } = useServices();
   const { server } = useAccount();
   const [word, setWord] = useState('');
@@ -18,7 +15,6 @@ export function useDeletion() {
   const erase = useAction(async () => {
     await server.call('deleteAccount', {});
     await session.eraseAndSignOut();
-    showToast({ message: t('deletion.done') });
   });
 
   return { word, setWord, confirmed: CONFIRMING_WORD.test(word), erase };

@@ -29,6 +29,7 @@ export type SessionState =
 /** What the student is to be told, wherever they are. */
 interface Notices {
   onWithdrawn(): void;
+  onErased(): void;
   onSignedOut(byChoice: boolean): void;
 }
 
@@ -118,6 +119,7 @@ export function createSession(firebase: Firebase, disk: BudgetedDisk, notices: N
     stopSyncing();
     await current?.account.storage.erase();
     await signIn.signOut();
+    notices.onErased();
   }
 
   /** Returns the way to stop: Android can start the app again in the same runtime. */

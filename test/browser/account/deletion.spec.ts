@@ -93,12 +93,13 @@ test('deletion leaves no trace on the server or on either phone, and keeps the c
   await expectStored('reports/kept', { state: 'open', userId: null });
 });
 
-test('a deletion whose answer is lost still clears the phone', async ({ page, network }) => {
+test('a deletion whose answer is lost says so and clears the phone', async ({ page, network }) => {
   const { uid } = await startAt(page, '/profile');
   await typeTheWord(page, 'SUPPRIMER');
   await network.loseAnswers(/deleteAccount/);
   expectRefusal(page, /./);
   await button(page, 'Supprimer définitivement').click();
   await expect(page).toHaveURL('/sign-in');
+  await expect(toast(page, 'Tes données ont été supprimées.')).toBeVisible();
   await expect.poll(() => everythingOnPhone(page)).not.toContain(uid);
 });
