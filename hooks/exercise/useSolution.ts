@@ -6,9 +6,8 @@ import { solutionQuery } from '@/lib/queries/solutions';
 /** Null if the exercise is not there; its solution is null until earned. A correction shows. */
 export function useSolution(id: string) {
   const account = useAccount();
-  return joinLoads(
-    useLoad(exerciseQuery(account, id)),
-    useLoad({ ...solutionQuery(account, id), staleTime: 0 }),
-    (exercise, solution) => exercise && { exercise, solution },
-  );
+  const found = useLoad(exerciseQuery(account, id));
+  const earned = useLoad({ ...solutionQuery(account, id), staleTime: 0 });
+  if (found.data === null) return { ...found, data: null };
+  return joinLoads(found, earned, (exercise, solution) => exercise && { exercise, solution });
 }

@@ -71,4 +71,6 @@ test('an unknown address says so, even one that names a property of every object
   expectRefusal(page, /batchGet|unlockSolution/);
   await startAt(page, '/exercise/constructor/solution');
   await expect(heading(page, 'Exercice introuvable')).toBeVisible();
+  await page.goto('/exercise/pas un id/solution');
+  await expect(heading(page, 'Exercice introuvable')).toBeVisible();
 });
