@@ -47,7 +47,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise, match, onOpen
     <Card onPress={open} className="gap-2">
       {match?.lesson}
       <View className="flex-row items-start gap-3">
-        <Text strong size="lead" className="flex-1">
+        <Text strong size="lead" className="min-w-0 flex-1">
           {match?.title ?? exercise.title}
         </Text>
         {progress.done ? (

@@ -32,7 +32,7 @@ export function ProfilePanel() {
         <View className="flex-row items-center gap-3 pb-1.5 pt-5">
           <Tile accent="brand" text={[...displayName][0]?.toUpperCase()} />
           <View className="flex-1">
-            <Text level={1} size="title" numberOfLines={2}>
+            <Text level={1} size="title" numberOfLines={2} className="text-left">
               {displayName}
             </Text>
             <Text size="caption" tone="muted">

@@ -78,7 +78,13 @@ export function ExercisePanel({ id, handoutId }: { id: string; handoutId?: strin
         />
         {exercise && drawn && <Resources key={id} exerciseId={id} />}
         {exercise && drawn && done && (
-          <NextStepButton variant="tinted" exercise={exercise} handoutId={handoutId} />
+          <NextStepButton
+            variant="tinted"
+            exercise={exercise}
+            handoutId={handoutId}
+            // Clear of the toast that comes with the done mark.
+            className="mb-16"
+          />
         )}
       </ScrollBody>
     </Screen>
