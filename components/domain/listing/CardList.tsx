@@ -52,7 +52,7 @@ export function CardList<T>({ request, ...props }: Props<T>) {
       CellRendererComponent={Cell}
       renderScrollComponent={Platform.select({ web: renderWebScroll })}
       initialNumToRender={7}
-      windowSize={5}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh />}
       contentContainerClassName={`${COLUMN} pb-1`}
