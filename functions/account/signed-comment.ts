@@ -1,7 +1,7 @@
 import { spellingOf, splitWords } from '@/core/search/words';
 
 /** An e-mail address, or the eight digits of the shortest mobile numbers, however they are spaced. */
-const CONTACT = /\S@\S|(?:\d[\s.-]?){8}/;
+const CONTACT = /\S@\S|(?:\d[\s./()\p{Pd}\p{Cf}]*){8}/u;
 
 const spellings = (text: string) => splitWords(text).map(spellingOf);
 

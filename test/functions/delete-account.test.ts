@@ -77,6 +77,9 @@ test('a comment goes if it gives the name, a number or an address, and stays oth
     'Il manque un signe. AISSATOU',
     'De la part d’Aïssatou, 1re S2',
     'Appelez-moi au 77 000 00 01',
+    'Mon numéro : (77) 000 00 01',
+    '77 – 000  00/01',
+    '77\u200E 000\u200E 00\u200E 01',
     'WhatsApp : +228.90.00.00.01',
     'Répondez à eleve@example.com',
   ];
